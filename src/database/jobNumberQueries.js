@@ -1,0 +1,40 @@
+import { splitJobNumber } from '../domain/jobNumber';
+import { toComparisonKey } from '../domain/text';
+
+export async function selectTimesheetIdByJobNumber(database, jobNumber) {
+  const row = await database.getFirst(
+    'SELECT id FROM timesheets WHERE jobNumberKey = ?',
+    [toComparisonKey(jobNumber)],
+  );
+  return row?.id ?? null;
+}
+
+/** Returns the most recently created job number that ends in digits, follow-ups aside. */
+export async function selectLatestJobNumber(database) {
+  const row = await database.getFirst(
+    `SELECT jobNumber FROM timesheets WHERE jobNumberSequence IS NOT NULL
+     ORDER BY createdAt DESC, rowid DESC LIMIT 1`,
+  );
+  return row?.jobNumber ?? null;
+}
+
+/** Returns the highest job number that consists of `jobPrefix` and digits. */
+export async function selectHighestJobNumber(database, jobPrefix) {
+  // The appended digit keeps a trailing space of jobPrefix in the stem.
+  const { stem } = splitJobNumber(toComparisonKey(`${jobPrefix}0`));
+  const row = await database.getFirst(
+    `SELECT jobNumber FROM timesheets
+     WHERE jobNumberStem = ? AND jobNumberSequence IS NOT NULL
+       AND instr(jobNumberKey, ?) = 1
+     ORDER BY jobNumberSequence DESC LIMIT 1`,
+    [stem, toComparisonKey(jobPrefix)],
+  );
+  return row?.jobNumber ?? null;
+}
+
+export function selectFollowUps(database, baseJobNumber) {
+  return database.getAll(
+    'SELECT jobNumber, billingDate FROM timesheets WHERE baseJobNumber = ?',
+    [baseJobNumber],
+  );
+}

@@ -1,0 +1,48 @@
+export const STATUS_LABELS = {
+  draft: 'Entwurf',
+  signed: 'Unterschrieben',
+  invalidated: 'Unterschrift ungültig',
+  exported: 'Exportiert',
+};
+
+export const DAY_TYPE_LABELS = {
+  normal: 'Werktag',
+  weekend: 'Wochenende',
+  holiday: 'Feiertag',
+};
+
+export const STEP_LABELS = {
+  job: 'Auftrag',
+  workers: 'Mitarbeiter',
+  description: 'Ausgeführte Arbeiten',
+  materials: 'Material und Fahrt',
+  review: 'Prüfen',
+};
+
+export const FIELD_LABELS = {
+  jobNumber: 'Auftragsnummer',
+  clientId: 'Kunde',
+  billingDate: 'Abrechnungsdatum',
+  dayType: 'Tagesart',
+  location: 'Einsatzort',
+  distanceKm: 'Fahrtstrecke',
+  workDescription: 'Ausgeführte Arbeiten',
+  totalMinutes: 'Gesamtstunden',
+  workerEntries: 'Mitarbeiter',
+  name: 'Name',
+  start: 'Beginn',
+  end: 'Ende',
+  breakMinutes: 'Pause',
+  qualification: 'Qualifikation',
+  travelMinutes: 'Fahrzeit',
+  materialLines: 'Material',
+  description: 'Bezeichnung',
+  quantity: 'Menge',
+  unit: 'Einheit',
+};
+
+export const NO_CLIENT_LABEL = 'Ohne Kunde';
+export const NEXT_DAY_LABEL = '+1 Tag';
+export const REMARK_LABEL = 'Anmerkung des Kunden';
+export const CONFIRMATION_SENTENCE =
+  'Mit meiner Unterschrift bestätige ich diese Angaben.';

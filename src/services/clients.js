@@ -1,0 +1,38 @@
+import {
+  selectClient,
+  selectClients,
+  upsertClient,
+} from '../database/clientRepository';
+import { getCurrentTimestamp } from '../domain/dates';
+import { createId } from '../domain/ids';
+import { compareGermanText } from '../domain/text';
+
+export async function listClients(database) {
+  const clients = await selectClients(database);
+  return clients.sort((left, right) =>
+    compareGermanText(left.name, right.name),
+  );
+}
+
+/** Returns null when `clientId` is null or unknown. */
+export function findClient(database, clientId) {
+  return selectClient(database, clientId);
+}
+
+/** Stores `client` with its `template` and returns it. A new client needs only `name`. */
+export async function saveClient(database, client) {
+  const timestamp = getCurrentTimestamp();
+  const savedClient = {
+    id: createId(),
+    contact: '',
+    notes: '',
+    createdAt: timestamp,
+    ...client,
+    template: client.template ? { id: createId(), ...client.template } : null,
+    updatedAt: timestamp,
+  };
+  await database.runInTransaction(transaction =>
+    upsertClient(transaction, savedClient),
+  );
+  return savedClient;
+}
