@@ -42,7 +42,11 @@ export const FIELD_LABELS = {
 };
 
 export const NO_CLIENT_LABEL = 'Ohne Kunde';
+export const NO_NAME_LABEL = 'Ohne Namen';
+export const EARLIER_VERSION_LABEL = 'Frühere Fassung';
 export const NEXT_DAY_LABEL = '+1 Tag';
+export const SIGNER_NAME_LABEL = 'Name in Druckbuchstaben';
+export const MONTHLY_REPORT_LABEL = 'Monatsübersicht';
 export const REMARK_LABEL = 'Anmerkung des Kunden';
 export const CONFIRMATION_SENTENCE =
   'Mit meiner Unterschrift bestätige ich diese Angaben.';

@@ -75,3 +75,34 @@ export async function upsertClient(transaction, client) {
     await insertRows(transaction, 'templates', [templateRow]);
   }
 }
+
+/** Returns `{ timesheetCount, signedCount }` of the timesheets that refer to the client. */
+export function selectClientUsage(database, clientId) {
+  return database.getFirst(
+    `SELECT count(*) AS timesheetCount, count(signatures.id) AS signedCount
+     FROM timesheets LEFT JOIN signatures ON timesheetId = timesheets.id AND valid = 1
+     WHERE clientId = ?`,
+    [clientId],
+  );
+}
+
+/** Sets `clientId` to null. That changes signed content, so valid signatures become invalid. */
+export async function detachClientTimesheets(transaction, clientId, updatedAt) {
+  await transaction.runStatement(
+    `UPDATE signatures SET valid = 0
+     WHERE valid = 1 AND timesheetId IN (SELECT id FROM timesheets WHERE clientId = ?)`,
+    [clientId],
+  );
+  await transaction.runStatement(
+    `UPDATE timesheets
+     SET clientId = NULL, updatedAt = ?, status = iif(status = 'draft', 'draft', 'invalidated')
+     WHERE clientId = ?`,
+    [updatedAt, clientId],
+  );
+}
+
+export async function deleteClientRow(transaction, clientId) {
+  await transaction.runStatement('DELETE FROM clients WHERE id = ?', [
+    clientId,
+  ]);
+}

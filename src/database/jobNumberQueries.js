@@ -1,5 +1,6 @@
 import { splitJobNumber } from '../domain/jobNumber';
 import { toComparisonKey } from '../domain/text';
+import { JSON_VALUES } from './statements';
 
 export async function selectTimesheetIdByJobNumber(database, jobNumber) {
   const row = await database.getFirst(
@@ -36,5 +37,17 @@ export function selectFollowUps(database, baseJobNumber) {
   return database.getAll(
     'SELECT jobNumber, billingDate FROM timesheets WHERE baseJobNumber = ?',
     [baseJobNumber],
+  );
+}
+
+/** Returns those of `jobNumbers` that a stored timesheet uses. */
+export async function selectUsedJobNumbers(database, jobNumbers) {
+  const rows = await database.getAll(
+    `SELECT jobNumberKey FROM timesheets WHERE jobNumberKey IN ${JSON_VALUES}`,
+    [JSON.stringify(jobNumbers.map(toComparisonKey))],
+  );
+  const usedKeys = new Set(rows.map(row => row.jobNumberKey));
+  return jobNumbers.filter(jobNumber =>
+    usedKeys.has(toComparisonKey(jobNumber)),
   );
 }

@@ -25,7 +25,6 @@ const MIGRATIONS = [
     showDistance INTEGER NOT NULL,
     showBreak INTEGER NOT NULL,
     backgroundImageUri TEXT,
-    backgroundAspectRatio REAL,
     fieldPositions TEXT NOT NULL,
     workerRowSpacing REAL NOT NULL
   );
@@ -98,6 +97,7 @@ const MIGRATIONS = [
     svgPath TEXT NOT NULL
   );
   CREATE INDEX signaturesByTimesheet ON signatures (timesheetId, signedAt);
+  CREATE INDEX signaturesBySigningTime ON signatures (signedAt);
   CREATE INDEX signaturesByChecksum ON signatures (signatureChecksum);
   CREATE UNIQUE INDEX validSignatureByTimesheet ON signatures (timesheetId)
     WHERE valid = 1;

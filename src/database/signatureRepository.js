@@ -37,3 +37,12 @@ export async function invalidateSignatures(transaction, timesheetId) {
     [timesheetId],
   );
 }
+
+/** Returns the earliest `signedAt` after `timestamp`, which may be null, or null without one. */
+export async function selectEarliestSignedAt(database, timestamp) {
+  const row = await database.getFirst(
+    'SELECT min(signedAt) AS signedAt FROM signatures WHERE signedAt > ?',
+    [timestamp ?? ''],
+  );
+  return row.signedAt;
+}

@@ -1,3 +1,5 @@
+import { splitIntoBatches } from '../domain/collections';
+
 // Table and column names here come from the repositories, never from user input.
 
 const MAX_ROWS_PER_INSERT = 200;
@@ -13,8 +15,7 @@ function buildInsertSql(tableName, columnNames, rowCount) {
 }
 
 export async function insertRows(transaction, tableName, rows) {
-  for (let offset = 0; offset < rows.length; offset += MAX_ROWS_PER_INSERT) {
-    const batch = rows.slice(offset, offset + MAX_ROWS_PER_INSERT);
+  for (const batch of splitIntoBatches(rows, MAX_ROWS_PER_INSERT)) {
     const columnNames = Object.keys(batch[0]);
     await transaction.runStatement(
       buildInsertSql(tableName, columnNames, batch.length),

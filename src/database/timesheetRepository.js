@@ -131,3 +131,13 @@ export async function deleteTimesheetRow(transaction, timesheetId) {
     timesheetId,
   ]);
 }
+
+/** Returns the ids of all timesheets, or of those within `dateBounds`, oldest first. */
+export async function selectTimesheetIds(database, dateBounds) {
+  const rows = await database.getAll(
+    `SELECT id FROM timesheets ${dateBounds ? 'WHERE billingDate BETWEEN ? AND ?' : ''}
+     ORDER BY billingDate, createdAt, id`,
+    dateBounds ? [dateBounds.firstDate, dateBounds.lastDate] : [],
+  );
+  return rows.map(row => row.id);
+}

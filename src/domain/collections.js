@@ -23,3 +23,10 @@ export function removeDuplicates(items, getKey) {
 export function pickFields(record, fieldNames) {
   return Object.fromEntries(fieldNames.map(name => [name, record[name]]));
 }
+
+export function splitIntoBatches(items, batchSize) {
+  return Array.from(
+    { length: Math.ceil(items.length / batchSize) },
+    (_, index) => items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

@@ -17,6 +17,16 @@ export function formatNumber(value) {
   return numberFormat.format(value);
 }
 
+/** Gives "" for null. */
+export function formatOptionalNumber(value) {
+  return value === null ? '' : formatNumber(value);
+}
+
+/** 1250 gives "1250", because "1.250" is ambiguous in an input or a CSV file. */
+export function formatUngroupedNumber(value) {
+  return String(value).replace('.', ',');
+}
+
 /** (2, "Seite", "Seiten") gives "2 Seiten". */
 export function formatCount(count, singular, plural) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
@@ -47,7 +57,7 @@ export function formatDistance(distanceKm) {
 
 /** Gives "12,5 m", "12,5", "pauschal" or "". */
 export function formatQuantity({ quantity, unit }) {
-  return `${quantity === null ? '' : formatNumber(quantity)} ${unit}`.trim();
+  return `${formatOptionalNumber(quantity)} ${unit}`.trim();
 }
 
 /** Gives "15:30", "02:00 +1 Tag" after midnight, or "" without an end. */
@@ -66,6 +76,14 @@ export function formatShift(workerEntry) {
   const breakText =
     breakMinutes > 0 ? `${formatMinutes(breakMinutes)} Pause` : 'ohne Pause';
   return joinDetails([`${start}–${formatEndTime(workerEntry)}`, breakText]);
+}
+
+/** Gives "Geselle · 45 Min. Fahrzeit", or "" without either value. */
+export function formatOptionalWorkerDetails({ qualification, travelMinutes }) {
+  return joinDetails([
+    qualification,
+    travelMinutes && `${formatMinutes(travelMinutes)} Fahrzeit`,
+  ]);
 }
 
 /** Joins the non-empty parts with a middle dot. */

@@ -37,6 +37,21 @@ export function requireValue(schema, label) {
   return schema.refine(Boolean, `${label} fehlt`);
 }
 
+/** Parses each field on its own. Returns `validValues` and `fieldErrors` as `{ fieldName, message }`. */
+export function parseValidFields(texts, schemas) {
+  const validValues = {};
+  const fieldErrors = [];
+  for (const [fieldName, schema] of Object.entries(schemas)) {
+    const { success, data, error } = schema.safeParse(texts[fieldName]);
+    if (success) {
+      validValues[fieldName] = data;
+    } else {
+      fieldErrors.push({ fieldName, message: error.issues[0].message });
+    }
+  }
+  return { validValues, fieldErrors };
+}
+
 export const startTimeSchema = createParserSchema(text =>
   parseTime(text, { allowEndOfDay: false }),
 );
@@ -75,4 +90,13 @@ export const signerInputSchema = z.object({
     'Name',
   ),
   remark: createTextSchema(MAX_TEXT_LENGTHS.remark),
+});
+
+export const settingsInputSchema = z.object({
+  companyName: createTextSchema(MAX_TEXT_LENGTHS.companyName),
+  companyAddress: createTextSchema(MAX_TEXT_LENGTHS.companyAddress, {
+    isMultiline: true,
+  }),
+  defaultBreak: breakMinutesSchema,
+  jobPrefix: createTextSchema(MAX_TEXT_LENGTHS.jobPrefix),
 });

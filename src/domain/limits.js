@@ -25,3 +25,9 @@ export const MAX_TEXT_LENGTHS = {
   companyAddress: 200,
   jobPrefix: 20,
 };
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_FORM_MEGABYTES = 20;
+export const MAX_BACKUP_MEGABYTES = 20_000;
+export const MAX_BACKUP_ENTRY_MEGABYTES = 200;
+export const MAX_REPORT_TIMESHEET_COUNT = 200;

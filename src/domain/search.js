@@ -2,13 +2,13 @@ import { toComparisonKey } from './text';
 
 const UMLAUT_DIGRAPHS = { ä: 'ae', ö: 'oe', ü: 'ue' };
 // Characters that Unicode decomposition does not reduce to ASCII.
-const ASCII_EQUIVALENTS = { ß: 'ss', ı: 'i', ł: 'l', ø: 'o', đ: 'd', '’': "'" };
+const ASCII_EQUIVALENTS = { ł: 'l', ø: 'o', đ: 'd', '’': "'" };
 
 function removeDiacritics(text) {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßıłøđ’]/g, character => ASCII_EQUIVALENTS[character]);
+    .replace(/[łøđ’]/g, character => ASCII_EQUIVALENTS[character]);
 }
 
 /** Returns the distinct folded spellings: "Müller" gives "muller" and "mueller". */

@@ -8,8 +8,6 @@ export const STANDARD_TEMPLATE = {
   showDistance: true,
   showBreak: true,
   backgroundImageUri: null,
-  // Width divided by height of the background image.
-  backgroundAspectRatio: null,
   // Maps a field key to { x, y, w, h } in percent of the background image.
   fieldPositions: {},
   // Distance between two worker rows, in percent of the background image's height.

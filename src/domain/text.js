@@ -22,7 +22,16 @@ export function normalizeSingleLineText(text) {
 
 /** Returns equal keys for texts that differ only in case, spacing or dash type. */
 export function toComparisonKey(text) {
-  return normalizeSingleLineText(text).replace(DASHES, '-').toLowerCase();
+  // Upper case first, so that "ß" equals "SS" and "ı" equals "I".
+  return normalizeSingleLineText(text)
+    .replace(DASHES, '-')
+    .toUpperCase()
+    .toLowerCase();
+}
+
+/** Like toComparisonKey, but "J. Weber" also equals "J.Weber". */
+export function toNameKey(name) {
+  return toComparisonKey(name).replace(/ /g, '');
 }
 
 export function compareGermanText(left, right) {

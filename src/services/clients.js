@@ -1,6 +1,9 @@
 import {
+  deleteClientRow,
+  detachClientTimesheets,
   selectClient,
   selectClients,
+  selectClientUsage,
   upsertClient,
 } from '../database/clientRepository';
 import { getCurrentTimestamp } from '../domain/dates';
@@ -35,4 +38,22 @@ export async function saveClient(database, client) {
     upsertClient(transaction, savedClient),
   );
   return savedClient;
+}
+
+export function getClientUsage(database, clientId) {
+  return selectClientUsage(database, clientId);
+}
+
+/** Without `detachesTimesheets` the foreign key rejects deleting a client that has timesheets. */
+export function deleteClient(database, clientId, { detachesTimesheets }) {
+  return database.runInTransaction(async transaction => {
+    if (detachesTimesheets) {
+      await detachClientTimesheets(
+        transaction,
+        clientId,
+        getCurrentTimestamp(),
+      );
+    }
+    await deleteClientRow(transaction, clientId);
+  });
 }

@@ -1,4 +1,6 @@
+import { AppError } from '../domain/AppError';
 import { createId } from '../domain/ids';
+import { BYTES_PER_MEGABYTE } from '../domain/limits';
 
 /** The `ownerId` of shared files that hold the data of several timesheets. */
 export const REPORT_OWNER_ID = 'reports';
@@ -31,15 +33,36 @@ export async function removeTemporaryFiles(fileSystem) {
   await fileSystem.removePath(`${fileSystem.cacheDirectory}/share`);
 }
 
-/** Returns null when `relativePath` is null or its file is missing. */
-export async function readImageDataUri(fileSystem, relativePath) {
-  if (!relativePath) {
-    return null;
+/** Removes `paths` after a failure, without replacing that failure's error. */
+export async function discardPaths(fileSystem, paths) {
+  await Promise.allSettled(paths.map(path => fileSystem.removePath(path)));
+}
+
+/** Saves the result of `pickDocument` to a temporary path, unless it exceeds `maxMegabytes`. */
+export async function savePickedDocument(
+  fileSystem,
+  document,
+  { fileExtension, maxMegabytes, errorCode },
+) {
+  function assertSize(sizeBytes) {
+    if (sizeBytes > maxMegabytes * BYTES_PER_MEGABYTE) {
+      throw new AppError(
+        errorCode,
+        `File too large: sizeBytes=${sizeBytes}, maxMegabytes=${maxMegabytes}`,
+      );
+    }
   }
-  const path = resolveStoredPath(fileSystem, relativePath);
-  if (!(await fileSystem.pathExists(path))) {
-    return null;
-  }
-  const mimeType = relativePath.endsWith('.png') ? 'image/png' : 'image/jpeg';
-  return `data:${mimeType};base64,${await fileSystem.readFile(path, 'base64')}`;
+  assertSize(document.sizeBytes ?? 0);
+  const path = createTemporaryPath(fileSystem, fileExtension);
+  await document.saveTo(path);
+  assertSize(await fileSystem.getFileSize(path));
+  return path;
+}
+
+/** Returns whether the share completed. `confirmCompletion` decides an unknown outcome. */
+export async function shareAndConfirm(shareFile, file, confirmCompletion) {
+  const outcome = await shareFile(file);
+  return outcome === 'unknown'
+    ? Boolean(await confirmCompletion())
+    : outcome === 'completed';
 }

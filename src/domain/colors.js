@@ -1,0 +1,21 @@
+import { colord, extend } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+
+extend([a11yPlugin]);
+
+const WHITE = '#FFFFFF';
+const BLACK = '#000000';
+
+/** Returns white or black; one of them always has a contrast of 4.5:1. */
+export function getReadableTextColor(backgroundColor) {
+  return colord(WHITE).isReadable(backgroundColor) ? WHITE : BLACK;
+}
+
+/** Darkens `color` until it has a contrast of 4.5:1 on white. */
+export function darkenUntilReadable(color) {
+  let darkenedColor = colord(color);
+  while (!darkenedColor.isReadable(WHITE)) {
+    darkenedColor = darkenedColor.darken(0.03);
+  }
+  return darkenedColor.toHex();
+}

@@ -1,0 +1,119 @@
+import { listRowPositions } from '../domain/fieldPositions';
+import { FORM_FIELDS } from '../domain/formFields';
+import { PAPER_COLORS } from '../paperColors';
+import { wrapText } from './wrapText';
+
+const PIXELS_PER_POINT = 96 / 72;
+const FONT_SIZES_IN_POINTS = [10.5, 10, 9.5, 9, 8.5, 8, 7.5, 7];
+const LINE_HEIGHT_FACTOR = 1.2;
+const TEXT_PADDING = 2;
+const ATTACHMENT_REFERENCES = ['siehe Anlage', 's. Anl.'];
+const SHORTEST_REFERENCE = 'Anl.';
+
+function createTextStyle(sizeInPoints, align) {
+  const size = sizeInPoints * PIXELS_PER_POINT;
+  return {
+    size,
+    lineHeight: size * LINE_HEIGHT_FACTOR,
+    weight: 400,
+    color: PAPER_COLORS.ink,
+    align,
+  };
+}
+
+/** Returns `{ lines, style }` at the largest font size that fits `box`, or null. */
+function fitText(text, box, align) {
+  for (const sizeInPoints of FONT_SIZES_IN_POINTS) {
+    const style = createTextStyle(sizeInPoints, align);
+    const lines = wrapText(text, style, box.width - 2 * TEXT_PADDING);
+    // One line of the smallest size is allowed in a box of any height.
+    const isSmallestLine =
+      lines.length === 1 && sizeInPoints === FONT_SIZES_IN_POINTS.at(-1);
+    if (lines.length * style.lineHeight <= box.height || isSmallestLine) {
+      return { lines, style };
+    }
+  }
+  return null;
+}
+
+function fitReference(box, align) {
+  const fittedReference = ATTACHMENT_REFERENCES.map(reference =>
+    fitText(reference, box, align),
+  ).find(Boolean);
+  return (
+    fittedReference ?? {
+      lines: [SHORTEST_REFERENCE],
+      style: createTextStyle(FONT_SIZES_IN_POINTS.at(-1), align),
+    }
+  );
+}
+
+function layOutText(text, box, fieldType) {
+  const align = fieldType === 'cross' ? 'center' : 'left';
+  const fittedText = fitText(text, box, align);
+  const { lines, style } = fittedText ?? fitReference(box, align);
+  const spareHeight = box.height - lines.length * style.lineHeight;
+  return {
+    lines,
+    style,
+    left: TEXT_PADDING,
+    top:
+      fieldType === 'multiline'
+        ? Math.min(TEXT_PADDING, spareHeight / 2)
+        : spareHeight / 2,
+    width: box.width - 2 * TEXT_PADDING,
+    isOverflowing: fittedText === null,
+  };
+}
+
+function getFieldTexts(field, printData) {
+  return field.isPerWorker
+    ? printData.timesheet.workerEntries.map(entry =>
+        field.getText(printData, entry),
+      )
+    : [field.getText(printData)];
+}
+
+/**
+ * Returns `{ field, rowIndex, box }` for each position on a form of `formSize` px. A filled
+ * one also has `svgPath`, or a `textLayout` relative to its box.
+ */
+export function layOutFormFields(printData, formSize) {
+  return listRowPositions(printData.template).map(
+    ({ fieldKey, rowIndex, x, y, w, h }) => {
+      const field = FORM_FIELDS[fieldKey];
+      const box = {
+        left: (x * formSize.width) / 100,
+        top: (y * formSize.height) / 100,
+        width: (w * formSize.width) / 100,
+        height: (h * formSize.height) / 100,
+      };
+      const text = getFieldTexts(field, printData)[rowIndex];
+      if (!text) {
+        return { field, rowIndex, box };
+      }
+      return field.type === 'signature'
+        ? { field, rowIndex, box, svgPath: text }
+        : {
+            field,
+            rowIndex,
+            box,
+            textLayout: layOutText(text, box, field.type),
+          };
+    },
+  );
+}
+
+/** Returns the fields that have a value but no position, neither their own nor a variant's. */
+export function findUnpositionedFields(printData) {
+  const positionedKeys = Object.keys(printData.template.fieldPositions).map(
+    fieldKey => FORM_FIELDS[fieldKey].variantOf ?? fieldKey,
+  );
+  return Object.values(FORM_FIELDS).filter(
+    field =>
+      !field.isOptional &&
+      !field.variantOf &&
+      !positionedKeys.includes(field.key) &&
+      getFieldTexts(field, printData).some(Boolean),
+  );
+}
