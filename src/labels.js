@@ -41,6 +41,11 @@ export const FIELD_LABELS = {
   unit: 'Einheit',
 };
 
+export const NEW_TIMESHEET_LABEL = 'Neuer Stundenzettel';
+export const BREAK_INPUT_LABEL = 'Pause (Min.)';
+export const NEW_CLIENT_LABEL = 'Neuer Kunde';
+export const CREATE_BACKUP_LABEL = 'Sicherung erstellen';
+export const IMPORT_BACKUP_LABEL = 'Sicherung einlesen';
 export const NO_CLIENT_LABEL = 'Ohne Kunde';
 export const NO_NAME_LABEL = 'Ohne Namen';
 export const EARLIER_VERSION_LABEL = 'Frühere Fassung';

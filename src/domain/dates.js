@@ -1,4 +1,6 @@
+import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 /** Returns the local calendar date; `toISOString` would shift it by the UTC offset. */
 export function toIsoDate(date) {
@@ -8,6 +10,10 @@ export function toIsoDate(date) {
 /** "2027-01-08" gives "2027-01". */
 export function toIsoMonth(isoDate) {
   return isoDate.slice(0, 7);
+}
+
+export function addIsoMonths(isoMonth, monthCount) {
+  return toIsoMonth(toIsoDate(addMonths(parseISO(isoMonth), monthCount)));
 }
 
 /** Returns inclusive bounds for comparing ISO dates as text. */

@@ -2,6 +2,8 @@ import { getCurrentDate, getCurrentTimestamp } from './dates';
 import { EMPTY_CONTENT, EMPTY_WORKER_ENTRY } from './timesheet';
 import { addDerivedMinutes } from './workingTime';
 
+export const EXAMPLE_CLIENT_NAME = 'Musterkunde';
+
 const WORKER_NAMES = [
   'Max Mustermann',
   'Erika Musterfrau',
@@ -47,5 +49,14 @@ export function buildExamplePrintData({ client, template, settings }) {
     signatureChecksum: '0000000000000000',
     valid: true,
   };
-  return { timesheet, client, signature, template, settings };
+  return {
+    timesheet,
+    client: {
+      name: client.name || EXAMPLE_CLIENT_NAME,
+      contact: client.contact,
+    },
+    signature,
+    template,
+    settings,
+  };
 }

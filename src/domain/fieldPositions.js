@@ -44,6 +44,15 @@ export function listRowPositions({ fieldPositions, workerRowSpacing }) {
   });
 }
 
+export function toPixelBox({ x, y, w, h }, formSize) {
+  return {
+    left: (x * formSize.width) / 100,
+    top: (y * formSize.height) / 100,
+    width: (w * formSize.width) / 100,
+    height: (h * formSize.height) / 100,
+  };
+}
+
 export function moveField(template, fieldKey, delta) {
   const { x, y, w, h } = template.fieldPositions[fieldKey];
   return setFieldPosition(template, fieldKey, {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { formatNumber } from './formatting';
+import { formatNumber, formatUngroupedNumber } from './formatting';
 import {
   MAX_BREAK_MINUTES,
   MAX_DISTANCE_KM,
@@ -35,6 +35,15 @@ export function createTextSchema(maxLength, { isMultiline = false } = {}) {
 /** Rejects an empty value with "<label> fehlt". */
 export function requireValue(schema, label) {
   return schema.refine(Boolean, `${label} fehlt`);
+}
+
+/** Returns the text that an input shows for each field of `schemas`. */
+export function toInputTexts(record, schemas) {
+  const toInputText = value =>
+    typeof value === 'number' ? formatUngroupedNumber(value) : (value ?? '');
+  return Object.fromEntries(
+    Object.keys(schemas).map(name => [name, toInputText(record[name])]),
+  );
 }
 
 /** Parses each field on its own. Returns `validValues` and `fieldErrors` as `{ fieldName, message }`. */

@@ -45,3 +45,10 @@ export function filterBySearchQuery(items, searchQuery, getTexts) {
     );
   });
 }
+
+export function filterClients(clients, searchQuery) {
+  return filterBySearchQuery(clients, searchQuery, ({ name, contact }) => [
+    name,
+    contact,
+  ]);
+}

@@ -1,4 +1,5 @@
 const MIN_STROKE_POINT_COUNT = 10;
+const PAD_FILL_FACTOR = 0.9;
 
 export function hasSufficientStroke(strokes) {
   return strokes.some(points => points.length >= MIN_STROKE_POINT_COUNT);
@@ -21,7 +22,7 @@ function buildStrokePath(points) {
   return `M${formatPoint(points[0])}${curves.join('')}L${formatPoint(points.at(-1))}`;
 }
 
-export function getBoundingBox(points) {
+function getBoundingBox(points) {
   return points.reduce(
     (box, { x, y }) => ({
       left: Math.min(box.left, x),
@@ -30,6 +31,25 @@ export function getBoundingBox(points) {
       bottom: Math.max(box.bottom, y),
     }),
     { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity },
+  );
+}
+
+/** Scales and centres `strokes` uniformly when they reach beyond a pad of `padSize`. */
+export function fitStrokes(strokes, padSize) {
+  const { left, top, right, bottom } = getBoundingBox(strokes.flat());
+  if (right <= padSize.width && bottom <= padSize.height) {
+    return strokes;
+  }
+  const scale = Math.min(
+    1,
+    (PAD_FILL_FACTOR * padSize.width) / (right - left),
+    (PAD_FILL_FACTOR * padSize.height) / (bottom - top),
+  );
+  return strokes.map(points =>
+    points.map(({ x, y }) => ({
+      x: padSize.width / 2 + (x - (left + right) / 2) * scale,
+      y: padSize.height / 2 + (y - (top + bottom) / 2) * scale,
+    })),
   );
 }
 

@@ -3,7 +3,7 @@ import { filterBySearchQuery } from './search';
 import { toComparisonKey, toNameKey } from './text';
 import { hasValidWorkingTime } from './workingTime';
 
-const MAX_SUGGESTION_COUNT = 8;
+export const MAX_SUGGESTION_COUNT = 8;
 
 /** Keeps the first of the items whose text differs only in case or spacing. */
 export function removeRepeatedTexts(items, getText) {

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { FIELD_LABELS } from '../labels';
 import { pickFields } from './collections';
-import { formatUngroupedNumber } from './formatting';
 import {
   breakMinutesSchema,
   createTextSchema,
@@ -11,6 +10,7 @@ import {
   quantitySchema,
   requireValue,
   startTimeSchema,
+  toInputTexts,
   travelMinutesSchema,
 } from './inputSchemas';
 import { MAX_TEXT_LENGTHS } from './limits';
@@ -49,6 +49,7 @@ const WORKING_TIME_SCHEMAS = {
   end: endTimeSchema,
   breakMinutes: breakMinutesSchema,
 };
+export const WORKING_TIME_FIELDS = Object.keys(WORKING_TIME_SCHEMAS);
 const WORKER_SCHEMAS = {
   name: createTextSchema(MAX_TEXT_LENGTHS.workerName),
   ...WORKING_TIME_SCHEMAS,
@@ -99,19 +100,15 @@ export function parseWorkingTime(workerValues) {
   return workingTimeSchema.safeParse(workerValues).data ?? null;
 }
 
-export function findFirstInvalidStep(formValues) {
+/** Returns `{ step, name }` of the first invalid field within `steps`, or undefined. */
+export function findFirstInvalidField(formValues, steps) {
   const issues = timesheetFormSchema.safeParse(formValues).error?.issues ?? [];
-  return WIZARD_STEPS.find(step =>
-    issues.some(({ path }) => STEP_FIELDS[step].includes(path[0])),
+  const [invalidField] = steps.flatMap(step =>
+    issues
+      .filter(({ path }) => STEP_FIELDS[step].includes(path[0]))
+      .map(({ path }) => ({ step, name: path.join('.') })),
   );
-}
-
-function toInputTexts(record, schemas) {
-  const toInputText = value =>
-    typeof value === 'number' ? formatUngroupedNumber(value) : (value ?? '');
-  return Object.fromEntries(
-    Object.keys(schemas).map(name => [name, toInputText(record[name])]),
-  );
+  return invalidField;
 }
 
 export function toWorkerValues(workerEntry) {

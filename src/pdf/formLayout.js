@@ -1,4 +1,4 @@
-import { listRowPositions } from '../domain/fieldPositions';
+import { listRowPositions, toPixelBox } from '../domain/fieldPositions';
 import { FORM_FIELDS } from '../domain/formFields';
 import { PAPER_COLORS } from '../paperColors';
 import { wrapText } from './wrapText';
@@ -80,14 +80,9 @@ function getFieldTexts(field, printData) {
  */
 export function layOutFormFields(printData, formSize) {
   return listRowPositions(printData.template).map(
-    ({ fieldKey, rowIndex, x, y, w, h }) => {
+    ({ fieldKey, rowIndex, ...fieldPosition }) => {
       const field = FORM_FIELDS[fieldKey];
-      const box = {
-        left: (x * formSize.width) / 100,
-        top: (y * formSize.height) / 100,
-        width: (w * formSize.width) / 100,
-        height: (h * formSize.height) / 100,
-      };
+      const box = toPixelBox(fieldPosition, formSize);
       const text = getFieldTexts(field, printData)[rowIndex];
       if (!text) {
         return { field, rowIndex, box };

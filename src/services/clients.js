@@ -17,11 +17,6 @@ export async function listClients(database) {
   );
 }
 
-/** Returns null when `clientId` is null or unknown. */
-export function findClient(database, clientId) {
-  return selectClient(database, clientId);
-}
-
 /** Stores `client` with its `template` and returns it. A new client needs only `name`. */
 export async function saveClient(database, client) {
   const timestamp = getCurrentTimestamp();
@@ -56,4 +51,9 @@ export function deleteClient(database, clientId, { detachesTimesheets }) {
     }
     await deleteClientRow(transaction, clientId);
   });
+}
+
+/** Returns null when `clientId` is null or unknown. */
+export function findClient(database, clientId) {
+  return selectClient(database, clientId);
 }

@@ -43,6 +43,7 @@ export async function getMonthlyReport(database, { month, clientId }) {
       return { ...timesheet, client, clientName: client?.name ?? '' };
     });
   return {
+    selection: { month, clientId },
     month,
     clientName: isNarrowed
       ? (clientsById.get(clientId)?.name ?? NO_CLIENT_LABEL)

@@ -15,12 +15,13 @@ function getRowMonthBounds(row) {
  * Returns one page of list rows, the whole total of each month on that page, and the
  * `cursor` of the next page or null. Every field of `filter` is optional: `searchQuery`,
  * `statuses`, `clientId` (null for timesheets without a client) and the `dateBounds`
- * of a month.
+ * of a month. `hasTimesheets` ignores the filter.
  */
 export async function getTimesheetPage(database, filter = {}, cursor = null) {
   const rows = await selectListRows(database, { ...filter, cursor }, PAGE_SIZE);
   if (rows.length === 0) {
-    return { rows, minutesByMonth: {}, nextCursor: null };
+    const hasTimesheets = (await selectListRows(database, {}, 1)).length > 0;
+    return { rows, hasTimesheets, minutesByMonth: {}, nextCursor: null };
   }
   const lastRow = rows.at(-1);
   const dateBounds = {
@@ -29,6 +30,7 @@ export async function getTimesheetPage(database, filter = {}, cursor = null) {
   };
   return {
     rows,
+    hasTimesheets: true,
     minutesByMonth: await selectMinutesByMonth(database, {
       ...filter,
       dateBounds,

@@ -1,0 +1,41 @@
+import { StyleSheet, Text } from 'react-native';
+import {
+  FONT_FAMILIES,
+  MAX_BAR_FONT_SCALE,
+  TEXT_SIZES,
+  useColors,
+} from '../theme';
+
+/** `size`, `weight` and `color` name theme tokens. `isInBar` caps the system text size. */
+export function AppText({
+  size = 'body',
+  weight = 'regular',
+  color = 'text',
+  isCentered,
+  isTabular,
+  isInBar,
+  style,
+  ...textProps
+}) {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : undefined}
+      style={[
+        styles.text,
+        TEXT_SIZES[size],
+        { fontFamily: FONT_FAMILIES[weight], color: colors[color] },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+  tabular: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+});
