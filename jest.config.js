@@ -13,6 +13,7 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    resolver: '<rootDir>/test-utils/resolveModule.js',
     setupFilesAfterEnv: ['<rootDir>/test-utils/setupJest.js'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

@@ -1,3 +1,4 @@
+import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import { createSignature } from '../src/domain/signature';
 import { STANDARD_TEMPLATE } from '../src/domain/template';
 import {
@@ -70,4 +71,22 @@ export function buildSignature(timesheet, overrides) {
     signedAt: new Date(2027, 0, 8, 15, 42).toISOString(),
     ...buildSignerInput(overrides),
   });
+}
+
+/** Returns the input of the PDF builders. `signer` is null for an unsigned timesheet. */
+export function buildTestPrintData({
+  timesheet: timesheetOverrides,
+  template,
+  settings,
+  client = null,
+  signer = {},
+} = {}) {
+  const timesheet = buildTimesheet(timesheetOverrides);
+  return {
+    timesheet,
+    client,
+    signature: signer && buildSignature(timesheet, { client, ...signer }),
+    template: buildTemplate(template),
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+  };
 }

@@ -11,3 +11,7 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+
+afterEach(() => {
+  jest.useRealTimers();
+});

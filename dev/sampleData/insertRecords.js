@@ -1,3 +1,6 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { min } from 'date-fns/min';
+import { subHours } from 'date-fns/subHours';
 import { selectUsedJobNumbers } from '../../src/database/jobNumberQueries';
 import { insertSignatures } from '../../src/database/signatureRepository';
 import { insertTimesheets } from '../../src/database/timesheetRepository';
@@ -10,13 +13,17 @@ import { addDerivedMinutes } from '../../src/domain/workingTime';
 import { listClients, saveClient } from '../../src/services/clients';
 import { getSettings, updateSettings } from '../../src/services/settings';
 
-function buildSignatureStrokes() {
-  const points = Array.from({ length: 140 }, (_, index) => ({
-    x: index * 2.2 + 13 * Math.cos(index * 0.42),
-    y: (12 + 34 * Math.abs(Math.cos(index / 21))) * Math.sin(index * 0.42),
-  }));
-  return [points];
-}
+const SIGNATURE_STROKES = [
+  '0,92 14,58 34,2 40,0 36,50 38,78 46,66 72,6 80,2 76,56 76,88 82,88',
+  '98,88',
+  '152,4 142,44 130,96',
+  '126,20 150,2 186,4 188,30 146,46 178,48 180,76 132,96 122,88 190,84 214,62 202,54 192,80 214,88 230,54 232,66 248,56 240,86 256,82 284,56 264,58 258,84 276,78 286,54 272,116 250,116 256,96 312,76 318,56 302,58 300,88 324,78 336,54 338,66 354,56 346,86 372,76 404,56',
+].map(stroke =>
+  stroke.split(' ').map(point => {
+    const [x, y] = point.split(',').map(Number);
+    return { x, y };
+  }),
+);
 
 function buildTimesheetRecord(
   { signerName = 'Maria Berger', remark = '', ...values },
@@ -24,9 +31,11 @@ function buildTimesheetRecord(
   index,
 ) {
   const draft = createDraft({ clientId: client?.id ?? null, ...values }, null);
-  const createdAt = new Date(
-    new Date(`${draft.billingDate}T15:42`).getTime() + index,
-  ).toISOString();
+  const afternoon = min([
+    `${draft.billingDate}T15:42`,
+    subHours(new Date(), 1),
+  ]);
+  const createdAt = addMilliseconds(afternoon, index).toISOString();
   const { status = draft.status, dayType = draft.dayType } = values;
   const timesheet = addDerivedMinutes({
     ...draft,
@@ -46,7 +55,7 @@ function buildTimesheetRecord(
     client,
     signerName,
     remark,
-    strokes: buildSignatureStrokes(),
+    strokes: SIGNATURE_STROKES,
     signedAt: createdAt,
   });
   return { timesheet, signatures: [{ ...signature, valid }] };

@@ -1,7 +1,6 @@
 import { ScrollView } from 'react-native';
 import { createThemedStyles, RADII, SIZES, SPACING } from '../theme';
 import { AppText } from './AppText';
-import { FieldLabel } from './FieldMessage';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
@@ -33,7 +32,7 @@ export function Chip({ label, icon, isSelected, onPress, ...touchableProps }) {
 }
 
 /** One scrolling line of chips, so that they fit between a focused input and the keyboard. */
-export function ChipRow({ title, chips }) {
+export function ChipRow({ leading, chips }) {
   const styles = useStyles();
   if (chips.length === 0) {
     return null;
@@ -46,7 +45,7 @@ export function ChipRow({ title, chips }) {
       style={styles.chipRow}
       contentContainerStyle={styles.chipRowContent}
     >
-      {title && <FieldLabel text={title} />}
+      {leading}
       {chips.map(chip => (
         <Chip key={chip.label} {...chip} />
       ))}

@@ -116,6 +116,8 @@ export function ScreenScrollView({ gap = 'm', children }) {
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
       keyboardShouldPersistTaps="handled"
+      // A hardware keyboard can then scroll content that has no control.
+      tabIndex={0}
     >
       <Column
         gap={gap}

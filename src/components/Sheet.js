@@ -13,10 +13,13 @@ import { Column, Row } from './Layout';
 import { useOverlay } from './OverlayProvider';
 
 // The library's own backdrop, background and handle carry English accessibility labels.
-function Backdrop(props) {
+function Backdrop({ style, ...backdropProps }) {
+  const styles = useStyles();
   return (
     <BottomSheetBackdrop
-      {...props}
+      {...backdropProps}
+      style={[style, styles.backdrop]}
+      opacity={1}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={false}
@@ -117,6 +120,7 @@ export function Sheet({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

@@ -6,7 +6,7 @@ import { wrapText } from './wrapText';
 const PIXELS_PER_POINT = 96 / 72;
 const FONT_SIZES_IN_POINTS = [10.5, 10, 9.5, 9, 8.5, 8, 7.5, 7];
 const LINE_HEIGHT_FACTOR = 1.2;
-const TEXT_PADDING = 2;
+const TEXT_PADDING = 3;
 const ATTACHMENT_REFERENCES = ['siehe Anlage', 's. Anl.'];
 const SHORTEST_REFERENCE = 'Anl.';
 

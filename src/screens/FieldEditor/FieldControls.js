@@ -109,7 +109,14 @@ export function FieldControls({ printData, fieldKey, onChange }) {
     );
   return (
     <Column style={styles.panel}>
-      <ChipRow title={field.label} chips={chips} />
+      <ChipRow
+        leading={
+          <AppText weight="semiBold" isInBar>
+            {field.label}
+          </AppText>
+        }
+        chips={chips}
+      />
       <Row>
         {ARROWS.filter(arrow => arrow.labels[mode]).map(arrow => (
           <IconButton

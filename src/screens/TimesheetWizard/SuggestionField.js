@@ -3,14 +3,7 @@ import { ChipRow } from '../../components/Chip';
 import { Column } from '../../components/Layout';
 import { FormTextField } from '../../components/TextField';
 import { narrowSuggestions } from '../../domain/suggestions';
-
-/** Writes the texts of a tapped suggestion into their fields, and clears their errors. */
-export function setFieldValues(form, valuesByName) {
-  for (const [name, value] of Object.entries(valuesByName)) {
-    form.setValue(name, value);
-    form.clearErrors(name);
-  }
-}
+import { setFieldValues } from './setFieldValues';
 
 /**
  * A FormTextField with one-tap suggestions that narrow as the user types. Each suggestion
@@ -34,26 +27,4 @@ export function SuggestionField({ suggestions, ...fieldProps }) {
       <ChipRow chips={chips} />
     </Column>
   );
-}
-
-/** Chips for the common values of the field `name`. */
-export function ValueChips({
-  form,
-  name,
-  title,
-  values,
-  getAccessibilityLabel = value => value,
-  onSelect,
-}) {
-  const currentValue = useWatch({ control: form.control, name, exact: true });
-  const chips = values.map(value => ({
-    label: value,
-    'aria-label': getAccessibilityLabel(value),
-    isSelected: value === currentValue,
-    onPress: () => {
-      setFieldValues(form, { [name]: value });
-      onSelect?.();
-    },
-  }));
-  return <ChipRow title={title} chips={chips} />;
 }
