@@ -1,4 +1,5 @@
 const js = require('@eslint/js');
+const importPlugin = require('eslint-plugin-import');
 const react = require('eslint-plugin-react');
 const reactHooks = require('eslint-plugin-react-hooks');
 const globals = require('globals');
@@ -76,10 +77,16 @@ module.exports = [
   react.configs.flat.recommended,
   react.configs.flat['jsx-runtime'],
   {
-    settings: { react: { version: 'detect' } },
+    languageOptions: { ecmaVersion: 'latest', sourceType: 'module' },
+    plugins: { import: importPlugin },
+    settings: {
+      react: { version: 'detect' },
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       curly: 'error',
       eqeqeq: 'error',
+      'import/named': 'error',
       'no-nested-ternary': 'error',
       'no-shadow': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -1,3 +1,6 @@
+// A zone with a UTC offset exposes date code that mixes local time and UTC.
+process.env.TZ = 'Europe/Berlin';
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',

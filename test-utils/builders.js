@@ -90,3 +90,45 @@ export function buildTestPrintData({
     settings: { ...DEFAULT_SETTINGS, ...settings },
   };
 }
+
+const FORM_FIELD_KEYS = [
+  'billingDate',
+  'location',
+  'dayType',
+  'totalHours',
+  'signerName',
+  'signingDate',
+  'signature',
+];
+const WORKER_FIELD_KEYS = [
+  'workerName',
+  'workerStart',
+  'workerEnd',
+  'workerBreak',
+  'workerHours',
+];
+
+/** Returns a form template with a position for every value of `buildTimesheet()`. */
+export function buildFormTemplate({
+  backgroundImageUri = 'images/form_210x297.png',
+  fieldPositions,
+} = {}) {
+  return buildTemplate({
+    backgroundImageUri,
+    fieldPositions: {
+      ...Object.fromEntries(
+        FORM_FIELD_KEYS.map((key, index) => [
+          key,
+          { x: 5 + index, y: 10 + index * 6, w: 30, h: 3 },
+        ]),
+      ),
+      ...Object.fromEntries(
+        WORKER_FIELD_KEYS.map((key, index) => [
+          key,
+          { x: 5 + index * 18, y: 70, w: 17, h: 3 },
+        ]),
+      ),
+      ...fieldPositions,
+    },
+  });
+}

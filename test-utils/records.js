@@ -77,3 +77,12 @@ export async function restoreBackupFile(dependencies, archivePath) {
   );
   return importBackup(dependencies, backup, ignoreProgress);
 }
+
+/** Signs at 12 km and then changes the distance to 13 km. */
+export async function createInvalidatedTimesheet(database, overrides) {
+  const timesheet = await createSignedTimesheet(database, {
+    distanceKm: 12,
+    ...overrides,
+  });
+  return saveTimesheet(database, { ...timesheet, distanceKm: 13 });
+}

@@ -1,8 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../src/App';
+import { saveWizardStep } from '../src/services/uiState';
 import { buildStrokes } from './builders';
 import { setFakeTime } from './clock';
+import { createTimesheet } from './records';
 
 // Every stand-in resolves through microtasks, and queries notify through zero timeouts.
 const TIMER_ROUND_COUNT = 4;
@@ -98,4 +100,21 @@ export async function moveAppToBackground() {
 
 export function getPreviewHtml() {
   return screen.UNSAFE_getByType('HtmlView').props.html;
+}
+
+/** Renders the app and presses the buttons that lead to a screen. */
+export async function openScreen(adapters, ...buttonNames) {
+  await renderApp(adapters);
+  await pressButtons(...buttonNames);
+}
+
+/** Stores the draft "K-1001" with `overrides` and opens the wizard at `step`. */
+export async function openWizardStep(dependencies, step, overrides) {
+  const { id } = await createTimesheet(dependencies.database, overrides);
+  saveWizardStep(dependencies.keyValueStore, id, step);
+  await openScreen(dependencies, /K-1001/, 'Bearbeiten');
+}
+
+export function expectText(text) {
+  expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 }

@@ -75,3 +75,7 @@ export function buildPngFile({ width, height, color = '#C2550A', margin = 0 }) {
     buffer: canvas.toBuffer('image/png'),
   };
 }
+
+export function toDataUri({ mimeType, buffer }) {
+  return `data:${mimeType};base64,${buffer.toString('base64')}`;
+}

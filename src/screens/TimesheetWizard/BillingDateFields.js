@@ -13,7 +13,7 @@ import { getHolidayName } from '../../domain/holidays';
 import { useDependencies } from '../../hooks/useDependencies';
 import { DAY_TYPE_LABELS, FIELD_LABELS } from '../../labels';
 import { SPACING, useColors } from '../../theme';
-import { setFieldValues } from './SuggestionField';
+import { setFieldValues } from './setFieldValues';
 
 /** The billing date and the day type, which each new date preselects. */
 export function BillingDateFields({ form, holidayState }) {

@@ -12,7 +12,8 @@ import {
 import { EMPTY_MATERIAL_LINE } from '../../domain/timesheet';
 import { FIELD_LABELS } from '../../labels';
 import { RowCard } from './RowCard';
-import { SuggestionField, ValueChips } from './SuggestionField';
+import { SuggestionField } from './SuggestionField';
+import { ValueChips } from './ValueChips';
 
 const COMMON_UNITS = ['Stk.', 'm', 'm²', 'kg', 'l', 'Std.', 'pauschal'];
 

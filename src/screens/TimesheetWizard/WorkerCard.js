@@ -15,7 +15,8 @@ import { FIELD_LABELS } from '../../labels';
 import { SIZES, SPACING } from '../../theme';
 import { WorkerHours } from './LiveHours';
 import { RowCard } from './RowCard';
-import { SuggestionField, ValueChips } from './SuggestionField';
+import { SuggestionField } from './SuggestionField';
+import { ValueChips } from './ValueChips';
 import { WorkingTimeFields } from './WorkingTimeFields';
 
 const QUALIFICATIONS = ['Meister', 'Geselle', 'Azubi', 'Helfer'];

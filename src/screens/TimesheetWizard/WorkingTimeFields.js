@@ -14,7 +14,7 @@ import {
 } from '../../domain/timesheetForm';
 import { endsOnNextDay, getWorkingTimeHints } from '../../domain/workingTime';
 import { BREAK_INPUT_LABEL, FIELD_LABELS } from '../../labels';
-import { ValueChips } from './SuggestionField';
+import { ValueChips } from './ValueChips';
 
 const COMMON_BREAKS = ['0', '15', '30', '45', '60'];
 const FOUR_DIGIT_TIME = /^\d\d:?\d\d$/;
