@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { degrees, PageSizes, PDFHexString } from 'pdf-lib';
 import { buildFormPdf, FORM_CELLS, toPdfFile } from './support/files';
 import { expect, test } from './support/fixtures';
@@ -122,10 +123,16 @@ function addPassword({ context }) {
   });
 }
 
+async function writeOversizedFile() {
+  const path = test.info().outputPath('oversized.pdf');
+  await writeFile(path, Buffer.alloc(20 * 1024 * 1024 + 1));
+  return path;
+}
+
 const REJECTED_FILES = {
   'PDF beschädigt': () => toPdfFile('%PDF-1.7 truncated'),
   'PDF ist passwortgeschützt': () => buildFormPdf({ modifyPdf: addPassword }),
-  'PDF zu groß': () => toPdfFile(Buffer.alloc(20 * 1024 * 1024 + 1)),
+  'PDF zu groß': writeOversizedFile,
 };
 
 for (const [message, buildFile] of Object.entries(REJECTED_FILES)) {

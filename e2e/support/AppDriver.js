@@ -106,6 +106,10 @@ export class AppDriver {
     const session = await this.page.context().newCDPSession(this.page);
     let previousPoints = [];
     for (const touchPoints of [...frames, []]) {
+      if (touchPoints.length === 0) {
+        // A finger that lifts at speed starts a fling, and Chromium drops the tap that ends it.
+        await this.page.waitForTimeout(150);
+      }
       const liftedPoints = previousPoints.filter(
         ({ id }) => !touchPoints.some(point => point.id === id),
       );
@@ -158,7 +162,7 @@ export class AppDriver {
     await this.tapButtons('Bestätigen');
   }
 
-  /** Taps `buttonName` and answers the file picker with `{ name, mimeType, buffer }`. */
+  /** Taps `buttonName` and answers the file picker with a path or `{ name, mimeType, buffer }`. */
   async chooseFile(buttonName, file) {
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.tapButtons(buttonName);

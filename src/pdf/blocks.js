@@ -92,11 +92,14 @@ export function offsetBlock(block, x, y) {
   };
 }
 
-/** Rotates `block` clockwise around its top left corner. */
-export function rotateBlock(block, degrees) {
+/**
+ * Rotates `block` clockwise around its top left corner, then moves it down by `translateY`.
+ * An offset in its place would lay the block out across a page break.
+ */
+export function rotateBlock(block, degrees, translateY = 0) {
   return {
     ...block,
-    html: `<div ${buildStyleAttribute({ transform: `rotate(${degrees}deg)` })}>${block.html}</div>`,
+    html: `<div ${buildStyleAttribute({ transform: `translateY(${translateY}px) rotate(${degrees}deg)` })}>${block.html}</div>`,
   };
 }
 

@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import { getImageClassName, offsetBlock, rotateBlock } from './blocks';
+import { getImageClassName, rotateBlock } from './blocks';
 import { buildFontCss } from './fonts';
 import { LANDSCAPE_PAGE, PORTRAIT_PAGE } from './pageStyle';
 
@@ -35,7 +35,7 @@ function buildImageCss(imageDataUris) {
 function buildSectionHtml(page, isLandscapeDocument) {
   const block =
     page.isLandscape && !isLandscapeDocument
-      ? offsetBlock(rotateBlock(page.block, -90), 0, PORTRAIT_PAGE.height)
+      ? rotateBlock(page.block, -90, PORTRAIT_PAGE.height)
       : page.block;
   return `<section>${block.html}</section>`;
 }
