@@ -40,9 +40,9 @@ async function typeTexts(app, textsByLabel) {
     ) {
       await app.getField(label).tap();
     }
-    await app.waitUntilStill();
+    await app.waitUntilStable();
     await app.page.keyboard.type(text);
-    await app.waitUntilStill();
+    await app.waitUntilStable();
   }
 }
 

@@ -62,7 +62,7 @@ test('keeps a wide signature undistorted when the device rotates', async ({
   page,
 }) => {
   await page.setViewportSize({ width: 844, height: 390 });
-  await app.waitUntilStill();
+  await app.waitUntilStable();
   const points = (await app.getSignaturePoints()).map(point => ({
     ...point,
     x: point.x * 2.5,

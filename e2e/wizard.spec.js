@@ -16,7 +16,7 @@ test('moves the focus on after the fourth digit of a time', async ({
   await openWizard(app);
   await app.advanceToStep(2);
   await app.getField('Beginn').tap();
-  await app.waitUntilStill();
+  await app.waitUntilStable();
 
   await page.keyboard.type('08151645', { delay: 100 });
 

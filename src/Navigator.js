@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AboutScreen } from './screens/About/AboutScreen';
 import { BackupScreen } from './screens/Backup/BackupScreen';
@@ -38,6 +39,8 @@ export function Navigator() {
           headerShown: false,
           cardStyle: styles.card,
           animation: isMotionReduced ? 'none' : undefined,
+          // By default the back swipe goes away together with the animation.
+          gestureEnabled: Platform.OS === 'ios',
         }}
       >
         <Stack.Screen name="TimesheetList" component={TimesheetListScreen} />

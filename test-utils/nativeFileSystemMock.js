@@ -20,6 +20,9 @@ export function createNativeFileSystemMock() {
       mock.freeSpace = 10 ** 10;
     },
     getFSInfo: async () => ({ freeSpace: mock.freeSpace }),
+    CachesDirectoryPath: '/cache',
+    readdir: async path =>
+      findPaths(path).map(key => key.slice(path.length + 1)),
     mkdir: async () => {},
     exists: async path => findPaths(path).length > 0,
     async stat(path) {

@@ -3,6 +3,7 @@ import {
   selectTimesheetIds,
   selectTimesheets,
 } from '../src/database/timesheetRepository';
+import { createId } from '../src/domain/ids';
 import { saveClient } from '../src/services/clients';
 import { createBackup } from '../src/services/createBackup';
 import { importBackup } from '../src/services/importBackup';
@@ -65,8 +66,12 @@ export function toPickedDocument({ fileSystem }, filePath) {
   };
 }
 
+/** Returns the path of a backup that has been saved outside the device. */
 export async function createBackupFile(dependencies) {
-  return (await createBackup(dependencies, ignoreProgress)).path;
+  const { path } = await createBackup(dependencies, ignoreProgress);
+  const savedPath = `${dependencies.fileSystem.cacheDirectory}-${createId()}.zip`;
+  fs.copyFileSync(path, savedPath);
+  return savedPath;
 }
 
 export async function restoreBackupFile(dependencies, archivePath) {

@@ -25,7 +25,7 @@ function emitLayoutEvents() {
   }
 }
 
-export async function waitForUpdates() {
+async function waitForUpdates() {
   for (let round = 0; round < TIMER_ROUND_COUNT; round++) {
     await act(async () => {
       emitLayoutEvents();

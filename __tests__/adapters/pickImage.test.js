@@ -53,3 +53,16 @@ test.each([
 ])('maps %j to %s', async (result, code) => {
   await expect(pickWithResult(result)).rejects.toMatchObject({ code });
 });
+
+test('removes the full-size copy that Android leaves in the cache', async () => {
+  const pickedPath = '/cache/rn_image_picker_lib_temp_2.jpg';
+  RNFS.files
+    .set('/cache/rn_image_picker_lib_temp_1.jpg', 'large')
+    .set(pickedPath, 'small');
+
+  await pickWithResult({
+    assets: [{ uri: `file://${pickedPath}`, width: 1, fileSize: 5 }],
+  });
+
+  expect([...RNFS.files.keys()]).toEqual([pickedPath]);
+});

@@ -55,7 +55,7 @@ test.each(['=1+1', '+49 821', '-Keller', '@Lager'])(
   },
 );
 
-test.each(['0099', '2027-01', '1/26', '1e3'])(
+test.each(['0099', '2027-01', '1/26', '1e3', 'MAI-12'])(
   'keeps the number-like job number %j as text',
   jobNumber => {
     expect(readColumn(buildCsv({ jobNumber }), 'Auftragsnummer')).toEqual([

@@ -1,3 +1,4 @@
+import { getImageClassName } from '../../src/pdf/blocks';
 import { layOutFormFields } from '../../src/pdf/formLayout';
 import {
   buildFormTemplate,
@@ -5,7 +6,7 @@ import {
   buildTestPrintData,
   buildWorkerEntry,
 } from '../../test-utils/builders';
-import { buildPageTexts } from '../../test-utils/pageTexts';
+import { buildPageTexts, buildTestDocument } from '../../test-utils/pageTexts';
 
 function buildFormTexts({ fieldPositions, template, ...overrides } = {}) {
   return buildPageTexts({
@@ -108,4 +109,38 @@ test('prints the job number, the page number and the watermark on form and attac
       ),
     ),
   );
+});
+
+test('shrinks a date instead of breaking it across lines', () => {
+  const [formText] = buildFormTexts({
+    signer: null,
+    fieldPositions: { billingDate: { x: 50, y: 5, w: 9, h: 4 } },
+  });
+
+  expect(formText).toContain('08.01.2027');
+});
+
+test('attaches a day type that has no cross of its own', () => {
+  const { dayType: holidayCross, ...otherPositions } =
+    buildFormTemplate().fieldPositions;
+
+  const pageTexts = buildFormTexts({
+    timesheet: { dayType: 'weekend' },
+    template: { fieldPositions: { ...otherPositions, holidayCross } },
+  });
+
+  expect(pageTexts[1]).toContain('Wochenende');
+});
+
+test('draws a positioned logo', () => {
+  const template = buildFormTemplate({
+    fieldPositions: { companyLogo: { x: 50, y: 5, w: 20, h: 6 } },
+  });
+
+  const { html } = buildTestDocument({
+    template,
+    settings: { logoUri: 'images/logo_60x20.png' },
+  });
+
+  expect(html).toContain(getImageClassName('images/logo_60x20.png'));
 });

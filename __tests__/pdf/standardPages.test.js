@@ -26,7 +26,7 @@ test('marks an end after midnight', () => {
 test('replaces a hidden break column with a note', () => {
   const [pageText] = buildPageTexts({ template: { showBreak: false } });
 
-  expect(pageText).toContain('Alle Stunden ohne Pausen.');
+  expect(pageText).toContain('Pausen sind bereits abgezogen.');
   expect(pageText).not.toContain('30 Min.');
 });
 

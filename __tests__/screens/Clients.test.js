@@ -116,7 +116,7 @@ describe('deleting a client with timesheets', () => {
   });
 
   test('succeeds with the detach option', async () => {
-    await pressButtons('Lösen und löschen');
+    await pressButtons('Aufheben und löschen');
 
     expectText('Noch keine Kunden');
   });

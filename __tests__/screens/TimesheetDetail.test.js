@@ -62,7 +62,7 @@ test('warns that deleting removes the signature and the PDFs', async () => {
   await openScreen(dependencies, /K-1001/, 'Weitere Aktionen', 'Löschen');
 
   expectText(
-    /Die Unterschrift und alle gespeicherten PDFs werden mit gelöscht/,
+    /Die Unterschrift und alle gespeicherten PDFs werden ebenfalls gelöscht/,
   );
 });
 

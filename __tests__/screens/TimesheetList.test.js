@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { saveStatusFilter } from '../../src/services/uiState';
 import { setFakeTime } from '../../test-utils/clock';
 import { createTestDependencies } from '../../test-utils/dependencies';
 import {
@@ -7,6 +8,7 @@ import {
 } from '../../test-utils/records';
 import {
   fillInputs,
+  getButton,
   pressBackButton,
   pressButtons,
   renderApp,
@@ -88,4 +90,13 @@ test('hides the backup reminder after "Später"', async () => {
   await pressButtons('Später');
 
   expect(screen.queryByText('Zeit für eine Sicherung')).toBeNull();
+});
+
+test('offers a new timesheet when the status filter has no match', async () => {
+  await createSignedTimesheet(database);
+  saveStatusFilter(dependencies.keyValueStore, 'draft');
+
+  await renderApp(dependencies);
+
+  expect(getButton('Neuer Stundenzettel')).toBeOnTheScreen();
 });

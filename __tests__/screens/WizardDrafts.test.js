@@ -173,3 +173,18 @@ describe('an edit of a signed timesheet', () => {
     expect(await getTimesheet(database, timesheet.id)).toEqual(timesheet);
   });
 });
+
+test('does not store a follow-up whose proposed job number is too long', async () => {
+  await createTimesheet(database, { jobNumber: 'K'.repeat(40) });
+
+  await openScreen(
+    dependencies,
+    /KKK/,
+    'Weitere Aktionen',
+    'Folgetag anlegen',
+    'Schließen',
+  );
+
+  expect(getButton('Unterschreiben')).toBeOnTheScreen();
+  expect(await listTimesheets(database)).toHaveLength(1);
+});

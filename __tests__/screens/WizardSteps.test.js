@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { listClients } from '../../src/services/clients';
 import { updateSettings } from '../../src/services/settings';
-import { buildMaterialLine } from '../../test-utils/builders';
+import { buildMaterialLine, buildWorkerEntry } from '../../test-utils/builders';
 import { createTestDependencies } from '../../test-utils/dependencies';
 import {
   createClient,
@@ -9,6 +9,7 @@ import {
   listTimesheets,
 } from '../../test-utils/records';
 import {
+  emitEvent,
   expectText,
   fillInputs,
   getButton,
@@ -101,6 +102,12 @@ describe('workers step', () => {
     await pressButtons('Weiter');
 
     expectText('Schritt 3 von 5');
+  });
+
+  test('shows a hint for a short time while its field still has the focus', async () => {
+    await emitEvent(getInput('Ende'), 'changeText', '630');
+
+    expectText(/Mehr als 10 Stunden/);
   });
 
   test("starts a new card with the previous card's times", async () => {
@@ -219,4 +226,18 @@ describe('suggestions', () => {
     expectText('Lager Süd');
     expectText('42 km');
   });
+});
+
+test("drops the previous worker's qualification when another name is tapped", async () => {
+  await createTimesheet(database, {
+    jobNumber: 'A',
+    workerEntries: [buildWorkerEntry({ name: 'Lena Vogt' })],
+  });
+  await openWizardStep(dependencies, 'workers', {
+    workerEntries: [buildWorkerEntry({ name: '', qualification: 'Meister' })],
+  });
+
+  await pressButtons('Lena Vogt', 'Schließen');
+
+  expect(screen.queryByText(/Meister/)).toBeNull();
 });

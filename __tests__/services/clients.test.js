@@ -6,17 +6,19 @@ import {
 } from '../../src/services/clients';
 import { getTimesheetDetails } from '../../src/services/timesheets';
 import { buildFormTemplate, buildTemplate } from '../../test-utils/builders';
-import { openTestDatabase } from '../../test-utils/dependencies';
+import { createTestDependencies } from '../../test-utils/dependencies';
 import {
   createClient,
   createSignedTimesheet,
   createTimesheet,
 } from '../../test-utils/records';
 
+let dependencies;
 let database;
 
 beforeEach(async () => {
-  database = await openTestDatabase();
+  dependencies = await createTestDependencies();
+  database = dependencies.database;
 });
 
 test('sorts clients in German order', async () => {
@@ -47,7 +49,7 @@ test('refuses to delete a client that has timesheets', async () => {
   await createTimesheet(database, { clientId: client.id });
 
   await expect(
-    deleteClient(database, client.id, { detachesTimesheets: false }),
+    deleteClient(dependencies, client.id, { detachesTimesheets: false }),
   ).rejects.toThrow('FOREIGN KEY');
 });
 
@@ -60,7 +62,7 @@ test.each([
     const client = await createClient(database, { template: buildTemplate() });
     const { id } = await createRecord(database, { clientId: client.id });
 
-    await deleteClient(database, client.id, { detachesTimesheets: true });
+    await deleteClient(dependencies, client.id, { detachesTimesheets: true });
 
     expect(await getTimesheetDetails(database, id)).toMatchObject({
       timesheet: { clientId: null, status },

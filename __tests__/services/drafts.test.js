@@ -39,10 +39,16 @@ test.each([
   ['K-', ['K-0099', 'X-500'], 'K-0100'],
   ['', ['K-10', 'K-9'], 'K-11'],
   ['', ['999'], '1000'],
+  ['K', ['K-0099'], 'K-0100'],
+  ['AB', ['AB 0099'], 'AB 0100'],
+  ['', ['041/2027'], '042/2027'],
+  ['', ['117/27', '118/27'], '119/27'],
+  ['', ['2027/27'], '2027/28'],
   ['27', ['27001', '88000'], '27002'],
 ])(
   'with prefix %j and jobs %j the next job number is %j',
   async (jobPrefix, jobNumbers, expected) => {
+    setFakeTime('2027-01-09');
     await updateSettings(database, { jobPrefix });
     await createTimesheets(jobNumbers);
 

@@ -45,8 +45,8 @@ const OPERATIONS = {
   },
   detach: {
     moves: ['signed>invalidated', 'exported>invalidated'],
-    run: ({ database }, { clientId }) =>
-      deleteClient(database, clientId, { detachesTimesheets: true }),
+    run: (device, { clientId }) =>
+      deleteClient(device, clientId, { detachesTimesheets: true }),
   },
   delete: { moves: [], run: (device, { id }) => deleteTimesheet(device, id) },
   backup: {

@@ -13,7 +13,10 @@ import { getTimesheetDetails } from '../../src/services/timesheets';
 import { buildMaterialLine } from '../../test-utils/builders';
 import { createTestDependencies } from '../../test-utils/dependencies';
 import { listFiles } from '../../test-utils/nodeFileSystem';
-import { createExportedTimesheet } from '../../test-utils/records';
+import {
+  createBackupFile,
+  createExportedTimesheet,
+} from '../../test-utils/records';
 import { listStoredFiles, readStoredState } from '../../test-utils/storedState';
 
 let dependencies;
@@ -37,8 +40,9 @@ describe('deleteTimesheet', () => {
     expect(await readStoredState(dependencies)).toEqual(originalState);
   });
 
-  test('removes the cached copies of its PDFs and of reports', async () => {
+  test('removes the cached copies of its PDFs, of reports and of backups', async () => {
     const { id } = await createExportedTimesheet(dependencies);
+    await createBackupFile(dependencies);
     await shareMonthlyCsv(
       dependencies,
       await getMonthlyReport(database, { month: '2027-01' }),

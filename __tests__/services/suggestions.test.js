@@ -3,6 +3,7 @@ import {
   getSuggestions,
   suggestSignerName,
 } from '../../src/services/suggestions';
+import { saveTimesheet } from '../../src/services/timesheets';
 import { buildMaterialLine, buildWorkerEntry } from '../../test-utils/builders';
 import { openTestDatabase } from '../../test-utils/dependencies';
 import {
@@ -111,4 +112,12 @@ test('offers no signer without a client', async () => {
   await createSignedTimesheet(database);
 
   expect(await suggestSignerName(database, null)).toBeNull();
+});
+
+test('offers no signer who signed for another client', async () => {
+  const timesheet = await createSignedTimesheet(database);
+
+  await saveTimesheet(database, { ...timesheet, clientId });
+
+  expect(await suggestSignerName(database, clientId)).toBeNull();
 });

@@ -48,11 +48,12 @@ const SCENARIOS = {
       await startApp(dependencies);
     };
   },
-  async detach({ database }) {
+  async detach(dependencies) {
+    const { database } = dependencies;
     const client = await createClient(database);
     await createSignedTimesheet(database, { clientId: client.id });
     return () =>
-      deleteClient(database, client.id, { detachesTimesheets: true });
+      deleteClient(dependencies, client.id, { detachesTimesheets: true });
   },
   async restore(dependencies) {
     const source = await createTestDependencies();

@@ -31,11 +31,8 @@ function buildTimesheetRecord(
   index,
 ) {
   const draft = createDraft({ clientId: client?.id ?? null, ...values }, null);
-  const afternoon = min([
-    `${draft.billingDate}T15:42`,
-    subHours(new Date(), 1),
-  ]);
-  const createdAt = addMilliseconds(afternoon, index).toISOString();
+  const baseTime = min([`${draft.billingDate}T15:42`, subHours(new Date(), 1)]);
+  const createdAt = addMilliseconds(baseTime, index).toISOString();
   const { status = draft.status, dayType = draft.dayType } = values;
   const timesheet = addDerivedMinutes({
     ...draft,

@@ -52,26 +52,26 @@ export class AppDriver {
   async tapButtons(...names) {
     for (const name of names) {
       await this.getButton(name).last().tap();
-      await this.waitUntilStill();
+      await this.waitUntilStable();
     }
   }
 
   async selectOption(name) {
     await this.getByRole('radio', name).tap();
-    await this.waitUntilStill();
+    await this.waitUntilStable();
   }
 
   /** Waits until the page has not changed for three frames, as at the end of an animation. */
-  waitUntilStill() {
+  waitUntilStable() {
     return this.page.evaluate(async () => {
-      let stillFrameCount = 0;
-      const observer = new MutationObserver(() => (stillFrameCount = 0));
+      let stableFrameCount = 0;
+      const observer = new MutationObserver(() => (stableFrameCount = 0));
       observer.observe(document.body, {
         attributes: true,
         childList: true,
         subtree: true,
       });
-      while (stillFrameCount++ < 3) {
+      while (stableFrameCount++ < 3) {
         await new Promise(requestAnimationFrame);
       }
       observer.disconnect();
@@ -135,7 +135,7 @@ export class AppDriver {
       },
     ]);
     await this.sendTouchFrames(frames);
-    await this.waitUntilStill();
+    await this.waitUntilStable();
   }
 
   /** Returns the points of a looping stroke on the loaded signature pad. */

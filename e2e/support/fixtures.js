@@ -28,7 +28,7 @@ export const test = baseTest.extend({
     await use(async screenName => {
       // Queries, toasts and the PDF frame settle without a signal that the page could observe.
       await page.waitForTimeout(700);
-      await app.waitUntilStill();
+      await app.waitUntilStable();
       await page.screenshot({
         path: `build/screenshots/${testInfo.project.name || 'test'}/${screenName}.png`,
       });

@@ -2,6 +2,9 @@ import { useMemo, useReducer } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
+// The library compares this prop by identity.
+const DATA_DETECTOR_TYPES = ['none'];
+
 /** Shows `html`, laid out at `contentWidth`, at `scale`. Pinching zooms from `minScale` up. */
 export function HtmlView({ html, contentWidth, scale, minScale, label }) {
   const [mountCount, remountWebView] = useReducer(count => count + 1, 0);
@@ -23,7 +26,7 @@ export function HtmlView({ html, contentWidth, scale, minScale, label }) {
       style={styles.webView}
       javaScriptEnabled={false}
       textZoom={100}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={DATA_DETECTOR_TYPES}
       // A URL outside originWhitelist would open in the system browser.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}

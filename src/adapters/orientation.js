@@ -3,16 +3,22 @@ import Orientation from 'react-native-orientation-locker';
 
 const MIN_TABLET_SIDE = 600;
 
-export const orientation = {
-  // lockToLandscape() does not rotate iOS 16 and later.
-  lockLandscape: () => Orientation.lockToLandscapeLeft(),
+function isPhone() {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) < MIN_TABLET_SIDE;
+}
 
-  /** Phones return to portrait, and tablets rotate freely. */
+/** Tablets are never locked: most ignore it, and unlocking would override the user's rotation lock. */
+export const orientation = {
+  lockLandscape() {
+    if (isPhone()) {
+      // lockToLandscape() does not rotate iOS 16 and later.
+      Orientation.lockToLandscapeLeft();
+    }
+  },
+
   restoreDefault() {
-    const { width, height } = Dimensions.get('screen');
-    if (Math.min(width, height) >= MIN_TABLET_SIDE) {
-      Orientation.unlockAllOrientations();
-    } else {
+    if (isPhone()) {
       Orientation.lockToPortrait();
     }
   },

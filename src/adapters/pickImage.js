@@ -1,7 +1,23 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 import { AppError } from '../domain/AppError';
-import { rethrowWriteError } from './fileSystem';
+import { fileSystem, rethrowWriteError } from './fileSystem';
 import { toFilePath } from './fileUrls';
+
+const PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+
+/** On Android the library leaves a full-size copy of each photo in the cache directory. */
+async function removeOtherPickerCopies(keptPath) {
+  for (const fileName of await fileSystem.listFileNames(
+    fileSystem.cacheDirectory,
+  )) {
+    if (
+      fileName.startsWith(PICKER_FILE_PREFIX) &&
+      !keptPath.endsWith(fileName)
+    ) {
+      await fileSystem.removePath(`${fileSystem.cacheDirectory}/${fileName}`);
+    }
+  }
+}
 
 /** Returns a downsized temporary image as `{ path, width, height }`, or null on cancel. */
 export async function pickImage({ maxSidePixels }) {
@@ -28,5 +44,7 @@ export async function pickImage({ maxSidePixels }) {
     const message = `launchImageLibrary failed: errorCode=${errorCode}, width=${width}, fileSize=${fileSize}`;
     return rethrowWriteError(new AppError('imageUnreadable', message));
   }
-  return { path: toFilePath(uri), width, height };
+  const path = toFilePath(uri);
+  await removeOtherPickerCopies(path);
+  return { path, width, height };
 }

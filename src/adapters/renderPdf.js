@@ -6,8 +6,8 @@ import { fileSystem, rethrowWriteError } from './fileSystem';
 
 const A4_PORTRAIT_POINTS = { width: 595, height: 842 };
 const A4_LANDSCAPE_POINTS = { width: 842, height: 595 };
-// iOS has no timeout of its own.
-const TIMEOUT_MILLISECONDS = 60_000;
+// iOS has no timeout of its own. The patch gives Android's the same length.
+const TIMEOUT_MILLISECONDS = 120_000;
 
 // A second conversion orphans the first promise on iOS and is rejected on Android.
 const mutex = new Mutex();

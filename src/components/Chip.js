@@ -11,6 +11,7 @@ export function Chip({ label, icon, isSelected, onPress, ...touchableProps }) {
   return (
     <Touchable
       aria-label={label}
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={styles.touchTarget}
       {...touchableProps}

@@ -1,5 +1,11 @@
-import { createContext, useCallback, useContext, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import {
@@ -32,6 +38,13 @@ function Dialog({
   const dismissDialog = () => onAnswer(null);
   useOverlay(dismissDialog);
   useAnnouncement(title);
+  useEffect(() => {
+    // The stack navigator focuses the last input again after a prevented back swipe.
+    const subscription = Keyboard.addListener('keyboardWillShow', () =>
+      Keyboard.dismiss(),
+    );
+    return () => subscription.remove();
+  }, []);
   return (
     <View
       style={[

@@ -102,11 +102,7 @@ export function NoMatchState({ message, onReset }) {
   );
 }
 
-export function ErrorState({
-  error,
-
-  onRetry,
-}) {
+export function ErrorState({ error, onRetry }) {
   const { title, message } = getErrorMessage(error);
   useAnnouncement(title);
   return (

@@ -29,15 +29,6 @@ export function FieldLabel({ text }) {
   );
 }
 
-/** A centred remark below a list or button. */
-export function Note({ text }) {
-  return (
-    <AppText size="label" color="textSecondary" isCentered>
-      {text}
-    </AppText>
-  );
-}
-
 const styles = StyleSheet.create({
   icon: { marginTop: 2 },
 });

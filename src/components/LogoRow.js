@@ -1,8 +1,5 @@
 import { useState } from 'react';
-import { ERROR_MESSAGES } from '../errorMessages';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { ActionSheet } from './ActionSheet';
-import { Banner } from './Banner';
 import { ImageRow } from './ImageRow';
 
 /** Picks, replaces or removes a logo. `photoPicker` is the result of `usePhotoPicker`. */
@@ -44,18 +41,5 @@ export function LogoRow({ logoUri, photoPicker, onChange }) {
         />
       )}
     </>
-  );
-}
-
-export function PhotoPermissionBanner() {
-  const { title, message } = ERROR_MESSAGES.photoPermissionDenied;
-  useAnnouncement(title);
-  return (
-    <Banner
-      tone="warning"
-      icon="image-off-outline"
-      title={title}
-      message={message}
-    />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -11,8 +11,14 @@ import { AppText } from './AppText';
 import { HeaderButton } from './IconButton';
 import { Column, Row } from './Layout';
 
-// Keeps the error or the suggestions below a focused input visible.
-const FOCUSED_INPUT_MARGIN = SIZES.touchTarget + SPACING.s;
+const SMALL_WINDOW_HEIGHT = 660;
+
+/** Keeps the suggestions below a focused input visible, where the keyboard leaves room for both. */
+function getFocusedInputMargin(windowHeight) {
+  return windowHeight < SMALL_WINDOW_HEIGHT
+    ? SPACING.l
+    : SIZES.touchTarget + SPACING.l;
+}
 
 const FooterHeightContext = createContext(0);
 
@@ -108,19 +114,20 @@ export function Screen({
 }
 
 /** The scrolling content of a Screen. It keeps the focused input above keyboard and footer. */
-export function ScreenScrollView({ gap = 'm', children }) {
+export function ScreenScrollView({ children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const footerHeight = useContext(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+      bottomOffset={footerHeight + getFocusedInputMargin(height)}
       keyboardShouldPersistTaps="handled"
       // A hardware keyboard can then scroll content that has no control.
       tabIndex={0}
     >
       <Column
-        gap={gap}
+        gap="m"
         style={[
           styles.scrollContent,
           footerHeight === 0 && { marginBottom: insets.bottom },

@@ -61,7 +61,10 @@ export function Sheet({
 
   useOverlay(onClose);
   useEffect(() => {
-    modalRef.current.present();
+    const modal = modalRef.current;
+    modal.present();
+    // A hiding keyboard cancels the library's own closing animation, but not a forced one.
+    return () => modal.forceClose();
   }, []);
 
   // An unmounted sheet reports its dismissal after the animation, when another may be open.
@@ -85,7 +88,11 @@ export function Sheet({
       backgroundStyle={{ backgroundColor: colors[background] }}
       handleComponent={Handle}
       style={{
-        marginHorizontal: Math.max(0, (width - SIZES.maxContentWidth) / 2),
+        marginHorizontal: Math.max(
+          insets.left,
+          insets.right,
+          (width - SIZES.maxContentWidth) / 2,
+        ),
       }}
       onDismiss={handleDismiss}
     >

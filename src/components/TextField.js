@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { TextInput, useWindowDimensions } from 'react-native';
+import { Platform, TextInput, useWindowDimensions } from 'react-native';
 import {
   createThemedStyles,
   FONT_FAMILIES,
@@ -44,6 +44,19 @@ export function TextField({
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const movesFocus = inputProps.returnKeyType === 'next';
+
+  function handleFocus() {
+    // iOS applies selectTextOnFocus to a focus() call, but not to a tap.
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+      TextInput.State.currentlyFocusedInput().setSelection(
+        0,
+        inputProps.value.length,
+      );
+    }
+    setIsFocused(true);
+    onFocus?.();
+  }
+
   return (
     <Column
       gap="xs"
@@ -64,10 +77,7 @@ export function TextField({
           errorMessage && styles.invalid,
           style,
         ]}
-        onFocus={() => {
-          setIsFocused(true);
-          onFocus?.();
-        }}
+        onFocus={handleFocus}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();

@@ -6,6 +6,7 @@ import {
   formatQuantity,
   formatShift,
   formatShortWeekdayDate,
+  formatTravelHours,
   joinDetails,
 } from '../domain/formatting';
 import { calculateTotalTravelMinutes } from '../domain/workingTime';
@@ -79,7 +80,7 @@ export function TimesheetOverview({
           <AppText>
             {joinDetails([
               formatDistance(timesheet.distanceKm),
-              travelMinutes && `${formatHours(travelMinutes)} Fahrzeit`,
+              formatTravelHours(travelMinutes),
             ])}
           </AppText>
         </FactRow>

@@ -10,13 +10,12 @@ export async function selectTimesheetIdByJobNumber(database, jobNumber) {
   return row?.id ?? null;
 }
 
-/** Returns the most recently created job number that ends in digits, follow-ups aside. */
-export async function selectLatestJobNumber(database) {
-  const row = await database.getFirst(
-    `SELECT jobNumber FROM timesheets WHERE jobNumberSequence IS NOT NULL
+/** Returns `{ jobNumber, billingDate }` of the newest job that ends in digits, follow-ups aside. */
+export function selectLatestNumberedJob(database) {
+  return database.getFirst(
+    `SELECT jobNumber, billingDate FROM timesheets WHERE jobNumberSequence IS NOT NULL
      ORDER BY createdAt DESC, rowid DESC LIMIT 1`,
   );
-  return row?.jobNumber ?? null;
 }
 
 /** Returns the highest job number that consists of `jobPrefix` and digits. */

@@ -31,7 +31,7 @@ const MIGRATIONS = [
 
   CREATE TABLE timesheets (
     id TEXT PRIMARY KEY NOT NULL,
-    jobNumber TEXT NOT NULL CHECK (jobNumber <> ''),
+    jobNumber TEXT NOT NULL CHECK (length(jobNumber) BETWEEN 1 AND 40),
     jobNumberKey TEXT NOT NULL UNIQUE,
     jobNumberStem TEXT NOT NULL,
     jobNumberSequence INTEGER,

@@ -11,7 +11,7 @@ function selectFromRecentTimesheets(
   const hasClient = clientId !== undefined;
   return database.getAll(
     `WITH recent AS MATERIALIZED (
-       SELECT id, billingDate, createdAt, location, distanceKm FROM timesheets
+       SELECT id, clientId, billingDate, createdAt, location, distanceKm FROM timesheets
        WHERE id IS NOT ? ${hasClient ? 'AND clientId IS ?' : ''}
        ORDER BY billingDate DESC, createdAt DESC LIMIT ${timesheetLimit}
      ) ${sql}`,
@@ -68,6 +68,7 @@ export async function selectLastSignerName(database, scope) {
     database,
     scope,
     `SELECT signerName FROM recent CROSS JOIN signatures ON timesheetId = recent.id
+     WHERE json_extract(contentSnapshot, '$.clientId') = recent.clientId
      ORDER BY signedAt DESC, signatures.rowid DESC LIMIT 1`,
   );
   return row?.signerName ?? null;

@@ -14,15 +14,13 @@ function joinConditions(conditions, operator) {
 }
 
 function buildTermCondition(spellings) {
-  return joinConditions(
-    spellings.flatMap(spelling => [
-      createCondition('instr(timesheets.searchText, ?)', spelling),
-      createCondition(
-        'timesheets.clientId IN (SELECT id FROM clients WHERE instr(searchText, ?))',
-        spelling,
-      ),
-    ]),
-    'OR',
+  const buildMatchSql = tableName =>
+    spellings.map(() => `instr(${tableName}.searchText, ?)`).join(' OR ');
+  return createCondition(
+    `(${buildMatchSql('timesheets')}
+      OR timesheets.clientId IN (SELECT id FROM clients WHERE ${buildMatchSql('clients')}))`,
+    ...spellings,
+    ...spellings,
   );
 }
 
@@ -78,7 +76,7 @@ function buildFilterCondition({
 export function selectListRows(database, filter, rowLimit) {
   const condition = buildFilterCondition(filter);
   return database.getAll(
-    `SELECT timesheets.id, jobNumber, billingDate, dayType, location, status,
+    `SELECT timesheets.id, jobNumber, billingDate, dayType, status,
        totalMinutes, timesheets.createdAt, clients.name AS clientName, accentColor
      FROM timesheets
      LEFT JOIN clients ON clients.id = timesheets.clientId
@@ -88,6 +86,10 @@ export function selectListRows(database, filter, rowLimit) {
      LIMIT ${rowLimit}`,
     condition.parameters,
   );
+}
+
+export async function hasAnyTimesheet(database) {
+  return (await database.getFirst('SELECT 1 FROM timesheets LIMIT 1')) !== null;
 }
 
 /** Returns an object from "YYYY-MM" to the minutes of that month's matching timesheets. */

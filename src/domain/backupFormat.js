@@ -46,11 +46,11 @@ const percent = z.number().min(0).max(100);
 const imageUri = z.string().regex(IMAGE_URI_PATTERN).nullable();
 const breakMinutes = z.int().min(0).max(MAX_BREAK_MINUTES);
 
-function createTextSchema(limitName) {
+function createStoredTextSchema(limitName) {
   return z.string().max(MAX_TEXT_LENGTHS[limitName]);
 }
 
-const jobNumber = createTextSchema('jobNumber').regex(/^\S.*$/);
+const jobNumber = createStoredTextSchema('jobNumber').regex(/^\S.*$/);
 
 export const manifestHeaderSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
@@ -64,19 +64,19 @@ export const manifestSchema = manifestHeaderSchema.extend({
 });
 
 export const backupSettingsSchema = z.object({
-  companyName: createTextSchema('companyName'),
-  companyAddress: createTextSchema('companyAddress'),
+  companyName: createStoredTextSchema('companyName'),
+  companyAddress: createStoredTextSchema('companyAddress'),
   logoUri: imageUri,
   defaultBreak: breakMinutes,
-  jobPrefix: createTextSchema('jobPrefix'),
+  jobPrefix: createStoredTextSchema('jobPrefix'),
   holidayState: z.enum(Object.keys(STATE_NAMES)).nullable(),
 });
 
 const templateSchema = z.object({
   id,
-  title: createTextSchema('templateTitle'),
+  title: createStoredTextSchema('templateTitle'),
   headerLogoUri: imageUri,
-  footerText: createTextSchema('footerText'),
+  footerText: createStoredTextSchema('footerText'),
   accentColor: z.string().regex(/^#[0-9a-f]{6}$/i),
   showMaterials: z.boolean(),
   showDistance: z.boolean(),
@@ -92,9 +92,9 @@ const templateSchema = z.object({
 export const backupClientsSchema = z.array(
   z.object({
     id,
-    name: createTextSchema('clientName').min(1),
-    contact: createTextSchema('clientContact'),
-    notes: createTextSchema('clientNotes'),
+    name: createStoredTextSchema('clientName').min(1),
+    contact: createStoredTextSchema('clientContact'),
+    notes: createStoredTextSchema('clientNotes'),
     createdAt: timestamp,
     updatedAt: timestamp,
     template: templateSchema.nullable(),
@@ -103,27 +103,27 @@ export const backupClientsSchema = z.array(
 
 const workerEntrySchema = z.object({
   id,
-  name: createTextSchema('workerName'),
+  name: createStoredTextSchema('workerName'),
   start: time,
   end: time,
   breakMinutes,
-  qualification: createTextSchema('qualification'),
+  qualification: createStoredTextSchema('qualification'),
   travelMinutes: z.int().min(1).max(MAX_TRAVEL_MINUTES).nullable(),
 });
 
 const materialLineSchema = z.object({
   id,
-  description: createTextSchema('materialDescription'),
+  description: createStoredTextSchema('materialDescription'),
   quantity: z.number().min(0).max(MAX_QUANTITY).nullable(),
-  unit: createTextSchema('unit'),
+  unit: createStoredTextSchema('unit'),
 });
 
 const signatureSchema = z
   .object({
     id,
     timesheetId: id,
-    signerName: createTextSchema('signerName').min(1),
-    remark: createTextSchema('remark'),
+    signerName: createStoredTextSchema('signerName').min(1),
+    remark: createStoredTextSchema('remark'),
     svgPath: z.string().regex(/^M[\d. MLQ]+$/),
     signedAt: timestamp,
     contentSnapshot: z.string(),
@@ -160,7 +160,11 @@ function hasConsistentSignatures(timesheet) {
   );
 }
 
-function ownsHistory({ id: timesheetId, signatures, exportRecords }) {
+function hasMatchingTimesheetIds({
+  id: timesheetId,
+  signatures,
+  exportRecords,
+}) {
   return [...signatures, ...exportRecords].every(
     record => record.timesheetId === timesheetId,
   );
@@ -175,9 +179,9 @@ export const backupBatchSchema = z.array(
       clientId: id.nullable(),
       billingDate: z.iso.date(),
       dayType: z.enum(DAY_TYPES),
-      location: createTextSchema('location'),
+      location: createStoredTextSchema('location'),
       distanceKm: z.number().min(0).max(MAX_DISTANCE_KM),
-      workDescription: createTextSchema('workDescription'),
+      workDescription: createStoredTextSchema('workDescription'),
       status: z.enum(STATUSES),
       createdAt: timestamp,
       updatedAt: timestamp,
@@ -187,6 +191,9 @@ export const backupBatchSchema = z.array(
       exportRecords: z.array(exportSchema),
     })
     .refine(hasConsistentSignatures, 'status, content and signatures disagree')
-    .refine(ownsHistory, 'a signature or export has another timesheetId')
+    .refine(
+      hasMatchingTimesheetIds,
+      'a signature or export has another timesheetId',
+    )
     .transform(addDerivedMinutes),
 );

@@ -1,4 +1,5 @@
 import {
+  CONFIRMATION_SENTENCE,
   DAY_TYPE_LABELS,
   FIELD_LABELS,
   REMARK_LABEL,
@@ -20,8 +21,8 @@ import { calculateTotalTravelMinutes } from './workingTime';
 
 // The fields that can be positioned on a client's form.
 //
-// getText(printData, workerEntry)  The value; a falsy result prints nothing.
-// type       'text' by default, or 'multiline', 'cross' or 'signature'.
+// getValue(printData, workerEntry)  The value; a falsy result prints nothing.
+// type       'text' by default, or 'multiline', 'cross', 'image' or 'signature'.
 // w, h       The size of a new field position, in percent.
 // variantOf  The key of a field with the same value; printing either one is enough.
 // isOptional The value is layout or stands in the page footer, so it needs no position.
@@ -35,7 +36,7 @@ function createCrossField(dayType) {
     w: 3,
     h: 2,
     variantOf: 'dayType',
-    getText: ({ timesheet }) => timesheet.dayType === dayType && 'X',
+    getValue: ({ timesheet }) => timesheet.dayType === dayType && 'X',
   };
 }
 
@@ -44,36 +45,36 @@ const JOB_FIELDS = [
     key: 'jobNumber',
     label: FIELD_LABELS.jobNumber,
     isOptional: true,
-    getText: ({ timesheet }) => timesheet.jobNumber,
+    getValue: ({ timesheet }) => timesheet.jobNumber,
   },
   {
     key: 'billingDate',
     label: FIELD_LABELS.billingDate,
-    getText: ({ timesheet }) => formatDate(timesheet.billingDate),
+    getValue: ({ timesheet }) => formatDate(timesheet.billingDate),
   },
   {
     key: 'clientName',
     label: FIELD_LABELS.clientId,
     w: 36,
-    getText: ({ client }) => client?.name,
+    getValue: ({ client }) => client?.name,
   },
   {
     key: 'clientContact',
     label: 'Kontaktzeile',
     w: 36,
-    getText: ({ client }) => client?.contact,
+    getValue: ({ client }) => client?.contact,
   },
   {
     key: 'location',
     label: FIELD_LABELS.location,
     w: 56,
-    getText: ({ timesheet }) => timesheet.location,
+    getValue: ({ timesheet }) => timesheet.location,
   },
   {
     key: 'distanceKm',
     label: FIELD_LABELS.distanceKm,
     w: 14,
-    getText: ({ timesheet, template }) =>
+    getValue: ({ timesheet, template }) =>
       template.showDistance &&
       timesheet.distanceKm > 0 &&
       formatDistance(timesheet.distanceKm),
@@ -81,7 +82,7 @@ const JOB_FIELDS = [
   {
     key: 'dayType',
     label: FIELD_LABELS.dayType,
-    getText: ({ timesheet }) => DAY_TYPE_LABELS[timesheet.dayType],
+    getValue: ({ timesheet }) => DAY_TYPE_LABELS[timesheet.dayType],
   },
   ...Object.keys(DAY_TYPE_LABELS).map(createCrossField),
 ];
@@ -91,22 +92,22 @@ const WORKER_FIELDS = [
     key: 'workerName',
     label: FIELD_LABELS.name,
     w: 28,
-    getText: (_, entry) => entry.name,
+    getValue: (_, entry) => entry.name,
   },
   {
     key: 'workerStart',
     label: FIELD_LABELS.start,
-    getText: (_, entry) => entry.start,
+    getValue: (_, entry) => entry.start,
   },
   {
     key: 'workerEnd',
     label: FIELD_LABELS.end,
-    getText: (_, entry) => formatEndTime(entry),
+    getValue: (_, entry) => formatEndTime(entry),
   },
   {
     key: 'workerBreak',
     label: FIELD_LABELS.breakMinutes,
-    getText: ({ template }, entry) =>
+    getValue: ({ template }, entry) =>
       template.showBreak &&
       entry.breakMinutes > 0 &&
       formatMinutes(entry.breakMinutes),
@@ -114,24 +115,24 @@ const WORKER_FIELDS = [
   {
     key: 'workerHours',
     label: 'Stunden',
-    getText: (_, entry) => formatDecimalHours(entry.minutes),
+    getValue: (_, entry) => formatDecimalHours(entry.minutes),
   },
   {
     key: 'workerDuration',
     label: 'Std:Min',
     variantOf: 'workerHours',
-    getText: (_, entry) => formatDuration(entry.minutes),
+    getValue: (_, entry) => formatDuration(entry.minutes),
   },
   {
     key: 'workerQualification',
     label: FIELD_LABELS.qualification,
     w: 14,
-    getText: (_, entry) => entry.qualification,
+    getValue: (_, entry) => entry.qualification,
   },
   {
     key: 'workerTravelTime',
     label: FIELD_LABELS.travelMinutes,
-    getText: (_, entry) =>
+    getValue: (_, entry) =>
       entry.travelMinutes && formatMinutes(entry.travelMinutes),
   },
 ].map(field => ({ w: 10, section: 'workers', isPerWorker: true, ...field }));
@@ -141,21 +142,21 @@ const WORK_FIELDS = [
     key: 'totalHours',
     label: FIELD_LABELS.totalMinutes,
     w: 12,
-    getText: ({ timesheet }) => formatDecimalHours(timesheet.totalMinutes),
+    getValue: ({ timesheet }) => formatDecimalHours(timesheet.totalMinutes),
   },
   {
     key: 'totalDuration',
     label: 'Gesamt in Std:Min',
     w: 12,
     variantOf: 'totalHours',
-    getText: ({ timesheet }) => formatDuration(timesheet.totalMinutes),
+    getValue: ({ timesheet }) => formatDuration(timesheet.totalMinutes),
   },
   {
     key: 'totalTravelTime',
     label: 'Fahrzeit gesamt',
     w: 12,
     section: 'workers',
-    getText: ({ timesheet }) => {
+    getValue: ({ timesheet }) => {
       const travelMinutes = calculateTotalTravelMinutes(
         timesheet.workerEntries,
       );
@@ -169,7 +170,7 @@ const WORK_FIELDS = [
     w: 80,
     h: 14,
     section: 'description',
-    getText: ({ timesheet }) => timesheet.workDescription,
+    getValue: ({ timesheet }) => timesheet.workDescription,
   },
   {
     key: 'materialLines',
@@ -178,7 +179,7 @@ const WORK_FIELDS = [
     w: 80,
     h: 10,
     section: 'materials',
-    getText: ({ timesheet, template }) =>
+    getValue: ({ timesheet, template }) =>
       template.showMaterials &&
       timesheet.materialLines
         .map(line => joinDetails([formatQuantity(line), line.description]))
@@ -193,24 +194,24 @@ const SIGNATURE_FIELDS = [
     type: 'signature',
     w: 34,
     h: 7,
-    getText: ({ signature }) => signature?.svgPath,
+    getValue: ({ signature }) => signature?.svgPath,
   },
   {
     key: 'signerName',
     label: SIGNER_NAME_LABEL,
     w: 30,
-    getText: ({ signature }) => signature?.signerName,
+    getValue: ({ signature }) => signature?.signerName,
   },
   {
     key: 'signingDate',
     label: 'Datum der Unterschrift',
-    getText: ({ signature }) => signature && formatDate(signature.signedAt),
+    getValue: ({ signature }) => signature && formatDate(signature.signedAt),
   },
   {
     key: 'signedAt',
     label: 'Datum mit Uhrzeit',
     variantOf: 'signingDate',
-    getText: ({ signature }) =>
+    getValue: ({ signature }) =>
       signature && formatTimestamp(signature.signedAt),
   },
   {
@@ -219,14 +220,21 @@ const SIGNATURE_FIELDS = [
     type: 'multiline',
     w: 50,
     h: 5,
-    getText: ({ signature }) => signature?.remark,
+    getValue: ({ signature }) => signature?.remark,
+  },
+  {
+    key: 'confirmationSentence',
+    label: 'Bestätigungssatz',
+    w: 50,
+    isOptional: true,
+    getValue: () => CONFIRMATION_SENTENCE,
   },
   {
     key: 'signatureChecksum',
     label: 'Prüfcode',
     w: 30,
     isOptional: true,
-    getText: ({ signature }) =>
+    getValue: ({ signature }) =>
       signature && formatSignatureChecksum(signature.signatureChecksum),
   },
 ];
@@ -237,7 +245,7 @@ const LETTERHEAD_FIELDS = [
     label: 'Firmenname',
     w: 36,
     isOptional: true,
-    getText: ({ settings }) => settings.companyName,
+    getValue: ({ settings }) => settings.companyName,
   },
   {
     key: 'companyAddress',
@@ -246,20 +254,36 @@ const LETTERHEAD_FIELDS = [
     w: 36,
     h: 5,
     isOptional: true,
-    getText: ({ settings }) => settings.companyAddress,
+    getValue: ({ settings }) => settings.companyAddress,
+  },
+  {
+    key: 'companyLogo',
+    label: 'Firmenlogo',
+    type: 'image',
+    h: 6,
+    isOptional: true,
+    getValue: ({ settings }) => settings.logoUri,
+  },
+  {
+    key: 'templateLogo',
+    label: 'Logo des Kunden',
+    type: 'image',
+    h: 6,
+    isOptional: true,
+    getValue: ({ template }) => template.headerLogoUri,
   },
   {
     key: 'title',
     label: 'Überschrift',
     isOptional: true,
-    getText: ({ template }) => template.title,
+    getValue: ({ template }) => template.title,
   },
   {
     key: 'footerText',
     label: 'Fußzeile',
     w: 80,
     isOptional: true,
-    getText: ({ template }) => template.footerText,
+    getValue: ({ template }) => template.footerText,
   },
 ];
 

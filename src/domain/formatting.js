@@ -47,6 +47,11 @@ export function formatDuration(minutes) {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 }
 
+/** Gives "1,50 h Fahrzeit", or "" for 0. */
+export function formatTravelHours(travelMinutes) {
+  return travelMinutes > 0 ? `${formatHours(travelMinutes)} Fahrzeit` : '';
+}
+
 export function formatMinutes(minutes) {
   return `${minutes} Min.`;
 }

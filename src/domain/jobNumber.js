@@ -12,6 +12,20 @@ export function incrementJobNumber(jobNumber) {
   return stem + String(Number(digits) + 1).padStart(digits.length, '0');
 }
 
+/** In 2027, "041/2027" gives "042/2027" and "41/27" gives "42/27". Other patterns give null. */
+export function incrementBeforeYear(jobNumber, year) {
+  const suffix = [`/${year}`, `-${year}`, `/${year.slice(2)}`].find(candidate =>
+    jobNumber.endsWith(candidate),
+  );
+  if (!suffix) {
+    return null;
+  }
+  const sequencePart = jobNumber.slice(0, -suffix.length);
+  return /\d$/.test(sequencePart) && !sequencePart.endsWith(year)
+    ? incrementJobNumber(sequencePart) + suffix
+    : null;
+}
+
 /** Returns the number after the highest of `followUpJobNumbers`; the base is day 1. */
 export function getFollowUpJobNumber(baseJobNumber, followUpJobNumbers) {
   const dayNumbers = followUpJobNumbers.map(jobNumber =>

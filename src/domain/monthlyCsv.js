@@ -7,17 +7,20 @@ import {
 } from './formatting';
 
 const FORMULA_START = /^[=+\-@]/;
-// Spreadsheets would turn "0099" into 99, "2027-01" into a date and "1e3" into 1000.
+// Spreadsheets would turn "0099" into 99, "1e3" into 1000, and "2027-01" or "MAI-12" into a date.
 const NUMBER_LIKE_TEXT = /^[\d.,(][\d .,:/()%€e+-]*$/i;
+const MONTH_LIKE_TEXT =
+  /^(jan|feb|mär|mrz|apr|mai|jun|jul|aug|sep|okt|nov|dez)[ ./-]*\d+$/i;
 const UNCHANGED_INTEGER = /^[1-9]\d{0,10}$/;
 
 function toTextCell(text) {
   if (FORMULA_START.test(text)) {
     return `'${text}`;
   }
-  return NUMBER_LIKE_TEXT.test(text) && !UNCHANGED_INTEGER.test(text)
-    ? `="${text}"`
-    : text;
+  const isConverted =
+    MONTH_LIKE_TEXT.test(text) ||
+    (NUMBER_LIKE_TEXT.test(text) && !UNCHANGED_INTEGER.test(text));
+  return isConverted ? `="${text}"` : text;
 }
 
 function buildRow(timesheet, entry, entryIndex) {

@@ -34,10 +34,11 @@ function sumGroups(entries, getKey, getName) {
 }
 
 function getMostFrequentName(entries) {
-  const [[name]] = [...groupBy(entries, entry => entry.name)].sort(
-    ([, left], [, right]) => right.length - left.length,
+  const nameGroups = [...groupBy(entries, entry => entry.name).values()];
+  const [largestGroup] = nameGroups.sort(
+    (left, right) => right.length - left.length,
   );
-  return name || NO_NAME_LABEL;
+  return largestGroup[0].name || NO_NAME_LABEL;
 }
 
 /** Sums `timesheets`, each with its `clientName`, from minutes. */

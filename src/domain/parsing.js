@@ -1,5 +1,6 @@
 import { formatCount, formatNumber } from './formatting';
 import { toComparisonKey } from './text';
+import { toMinutesOfDay } from './workingTime';
 
 // Each parser takes typed text and returns `{ value }` or `{ errorMessage }`.
 
@@ -76,8 +77,9 @@ export function parseMinutes(text, { maxMinutes }) {
   if (!/^(\d+|\d+:[0-5]\d)$/.test(minutesText)) {
     return { errorMessage: 'In ganzen Minuten eingeben, z. B. 30' };
   }
-  const [minutes, hours = 0] = minutesText.split(':').map(Number).reverse();
-  const value = hours * 60 + minutes;
+  const value = minutesText.includes(':')
+    ? toMinutesOfDay(minutesText)
+    : Number(minutesText);
   return value > maxMinutes
     ? { errorMessage: `Höchstens ${maxMinutes} Minuten` }
     : { value };

@@ -1,19 +1,22 @@
 import { useEffect, useState } from 'react';
 
-const DELAY_MILLISECONDS = 300;
+const SPINNER_DELAY_MILLISECONDS = 300;
 
-/** Returns true once `isActive` has been true for 300 ms, so quick work shows no spinner. */
-export function useDelayedFlag(isActive) {
+/** Returns true once `isActive` has been true for `delayMilliseconds`. */
+export function useDelayedFlag(
+  isActive,
+  delayMilliseconds = SPINNER_DELAY_MILLISECONDS,
+) {
   const [hasElapsed, setHasElapsed] = useState(false);
   useEffect(() => {
     if (!isActive) {
       return undefined;
     }
-    const timer = setTimeout(() => setHasElapsed(true), DELAY_MILLISECONDS);
+    const timer = setTimeout(() => setHasElapsed(true), delayMilliseconds);
     return () => {
       clearTimeout(timer);
       setHasElapsed(false);
     };
-  }, [isActive]);
+  }, [isActive, delayMilliseconds]);
   return isActive && hasElapsed;
 }

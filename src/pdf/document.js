@@ -9,12 +9,13 @@ const PREVIEW_MARGIN = 32;
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:";
 
-// iOS drops backgrounds without print-color-adjust.
+// iOS drops backgrounds without print-color-adjust. Containment keeps the print engine
+// from searching each page for breaks, which is slow in a long document.
 function buildPageCss({ width, height }) {
   return `@page{margin:0}
 html{-webkit-print-color-adjust:exact;print-color-adjust:exact;-webkit-text-size-adjust:100%}
 body{margin:0;font-family:Inter,sans-serif;text-rendering:geometricPrecision}
-section{position:relative;width:${width}px;height:${height}px;overflow:hidden;background:#fff}
+section{position:relative;width:${width}px;height:${height}px;overflow:hidden;contain:strict;background:#fff}
 section+section{break-before:page}
 div,p,svg{position:absolute;left:0;top:0;margin:0;white-space:pre}
 path{fill:none;stroke-linecap:round;stroke-linejoin:round}

@@ -31,7 +31,7 @@ function buildFontFaceRule(fontFace) {
   const unicodeRange = toHexRanges(fontFace).map(
     ([first, last]) => `U+${first}-${last}`,
   );
-  return `@font-face{font-family:Inter;font-weight:${fontFace.weight};unicode-range:${unicodeRange.join()};src:url(data:font/woff2;base64,${fontFace.base64})}`;
+  return `@font-face{font-family:Inter;font-display:swap;font-weight:${fontFace.weight};unicode-range:${unicodeRange.join()};src:url(data:font/woff2;base64,${fontFace.base64})}`;
 }
 
 /** Returns the inlined font subsets that `text` needs. */

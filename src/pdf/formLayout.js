@@ -1,5 +1,7 @@
 import { listRowPositions, toPixelBox } from '../domain/fieldPositions';
 import { FORM_FIELDS } from '../domain/formFields';
+import { fitSize } from '../domain/geometry';
+import { getImageSize } from '../domain/images';
 import { PAPER_COLORS } from '../paperColors';
 import { wrapText } from './wrapText';
 
@@ -21,15 +23,23 @@ function createTextStyle(sizeInPoints, align) {
   };
 }
 
-/** Returns `{ lines, style }` at the largest font size that fits `box`, or null. */
+/** Returns `{ lines, style }` at the largest font size that fits `box` with whole words, or null. */
 function fitText(text, box, align) {
+  const width = box.width - 2 * TEXT_PADDING;
+  const words = text.split(/\s/);
   for (const sizeInPoints of FONT_SIZES_IN_POINTS) {
     const style = createTextStyle(sizeInPoints, align);
-    const lines = wrapText(text, style, box.width - 2 * TEXT_PADDING);
+    const lines = wrapText(text, style, width);
+    const breaksWord = words.some(
+      word => wrapText(word, style, width).length > 1,
+    );
     // One line of the smallest size is allowed in a box of any height.
     const isSmallestLine =
       lines.length === 1 && sizeInPoints === FONT_SIZES_IN_POINTS.at(-1);
-    if (lines.length * style.lineHeight <= box.height || isSmallestLine) {
+    if (
+      !breaksWord &&
+      (lines.length * style.lineHeight <= box.height || isSmallestLine)
+    ) {
       return { lines, style };
     }
   }
@@ -66,49 +76,55 @@ function layOutText(text, box, fieldType) {
   };
 }
 
-function getFieldTexts(field, printData) {
+function layOutValue(value, box, fieldType) {
+  switch (fieldType) {
+    case 'signature':
+      return { svgPath: value };
+    case 'image':
+      return { imageUri: value, imageSize: fitSize(getImageSize(value), box) };
+    default:
+      return { textLayout: layOutText(value, box, fieldType) };
+  }
+}
+
+function getFieldValues(field, printData) {
   return field.isPerWorker
     ? printData.timesheet.workerEntries.map(entry =>
-        field.getText(printData, entry),
+        field.getValue(printData, entry),
       )
-    : [field.getText(printData)];
+    : [field.getValue(printData)];
 }
 
 /**
  * Returns `{ field, rowIndex, box }` for each position on a form of `formSize` px. A filled
- * one also has `svgPath`, or a `textLayout` relative to its box.
+ * one also has `svgPath`, or `imageUri` and `imageSize`, or a `textLayout` relative to its box.
  */
 export function layOutFormFields(printData, formSize) {
   return listRowPositions(printData.template).map(
     ({ fieldKey, rowIndex, ...fieldPosition }) => {
       const field = FORM_FIELDS[fieldKey];
       const box = toPixelBox(fieldPosition, formSize);
-      const text = getFieldTexts(field, printData)[rowIndex];
-      if (!text) {
-        return { field, rowIndex, box };
-      }
-      return field.type === 'signature'
-        ? { field, rowIndex, box, svgPath: text }
-        : {
-            field,
-            rowIndex,
-            box,
-            textLayout: layOutText(text, box, field.type),
-          };
+      const value = getFieldValues(field, printData)[rowIndex];
+      return {
+        field,
+        rowIndex,
+        box,
+        ...(value && layOutValue(value, box, field.type)),
+      };
     },
   );
 }
 
 /** Returns the fields that have a value but no position, neither their own nor a variant's. */
 export function findUnpositionedFields(printData) {
-  const positionedKeys = Object.keys(printData.template.fieldPositions).map(
-    fieldKey => FORM_FIELDS[fieldKey].variantOf ?? fieldKey,
+  const filledFields = Object.values(FORM_FIELDS).filter(field =>
+    getFieldValues(field, printData).some(Boolean),
   );
-  return Object.values(FORM_FIELDS).filter(
+  const printedKeys = filledFields
+    .filter(field => field.key in printData.template.fieldPositions)
+    .map(field => field.variantOf ?? field.key);
+  return filledFields.filter(
     field =>
-      !field.isOptional &&
-      !field.variantOf &&
-      !positionedKeys.includes(field.key) &&
-      getFieldTexts(field, printData).some(Boolean),
+      !field.isOptional && !field.variantOf && !printedKeys.includes(field.key),
   );
 }

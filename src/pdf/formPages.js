@@ -58,9 +58,16 @@ export function getFormGeometry(printData) {
   };
 }
 
-function createFieldBlock({ box, svgPath, textLayout }) {
+function createFieldBlock({ box, svgPath, imageUri, imageSize, textLayout }) {
   if (svgPath) {
     return offsetBlock(createSignatureBlock(svgPath, box), box.left, box.top);
+  }
+  if (imageUri) {
+    return offsetBlock(
+      createImageBlock(imageUri, imageSize),
+      box.left,
+      box.top,
+    );
   }
   if (!textLayout) {
     return EMPTY_BLOCK;

@@ -20,26 +20,26 @@ const VERTICAL_PADDING = 20;
 const GAP = 14;
 const LOGO_PADDING = 7;
 const LOGO_BOUNDS = { width: 130, height: 44 };
-const PLATE_HEIGHT = LOGO_BOUNDS.height + 2 * LOGO_PADDING;
+const LOGO_BOX_HEIGHT = LOGO_BOUNDS.height + 2 * LOGO_PADDING;
 
-/** A white plate keeps a transparent logo visible on any accent colour. */
-function createLogoPlate(logoUri) {
+/** A white box keeps a transparent logo visible on any accent colour. */
+function createLogoColumn(logoUri) {
   if (!logoUri) {
     return { block: EMPTY_BLOCK, reservedWidth: 0 };
   }
   const logoSize = fitSize(getImageSize(logoUri), LOGO_BOUNDS);
-  const width = Math.max(PLATE_HEIGHT, logoSize.width + 2 * LOGO_PADDING);
+  const width = Math.max(LOGO_BOX_HEIGHT, logoSize.width + 2 * LOGO_PADDING);
   const block = overlayBlocks([
     createBoxBlock({
       width,
-      height: PLATE_HEIGHT,
+      height: LOGO_BOX_HEIGHT,
       color: PAPER_COLORS.page,
       radius: 8,
     }),
     offsetBlock(
       createImageBlock(logoUri, logoSize),
       (width - logoSize.width) / 2,
-      (PLATE_HEIGHT - logoSize.height) / 2,
+      (LOGO_BOX_HEIGHT - logoSize.height) / 2,
     ),
   ]);
   return { block, reservedWidth: width + GAP };
@@ -63,8 +63,8 @@ function createTitleBlock({ title, subtitle, color, width }) {
 /** The coloured band of a first page: template logo, title, company name and company logo. */
 export function createHeaderBlock({ title, subtitle, template, settings }) {
   const color = getReadableTextColor(template.accentColor);
-  const templateLogo = createLogoPlate(template.headerLogoUri);
-  const companyLogo = createLogoPlate(settings.logoUri);
+  const templateLogo = createLogoColumn(template.headerLogoUri);
+  const companyLogo = createLogoColumn(settings.logoUri);
   const textLeft = HORIZONTAL_PADDING + templateLogo.reservedWidth;
   const textRight =
     CONTENT_WIDTH - HORIZONTAL_PADDING - companyLogo.reservedWidth;
@@ -87,7 +87,7 @@ export function createHeaderBlock({ title, subtitle, template, settings }) {
     { x: textRight + GAP, block: companyLogo.block },
   ];
   const height =
-    Math.max(PLATE_HEIGHT, ...columns.map(({ block }) => block.height)) +
+    Math.max(LOGO_BOX_HEIGHT, ...columns.map(({ block }) => block.height)) +
     2 * VERTICAL_PADDING;
   return overlayBlocks([
     createBoxBlock({

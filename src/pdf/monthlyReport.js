@@ -4,6 +4,7 @@ import {
   formatHours,
   formatMonth,
   formatNumber,
+  formatTravelHours,
   joinDetails,
 } from '../domain/formatting';
 import { STANDARD_TEMPLATE } from '../domain/template';
@@ -34,10 +35,7 @@ function createTotalsSection({ timesheets, totals }) {
       {
         label: FIELD_LABELS.distanceKm,
         value: formatDistance(totals.distanceKm),
-        detail:
-          totals.travelMinutes > 0
-            ? `${formatHours(totals.travelMinutes)} Fahrzeit`
-            : '',
+        detail: formatTravelHours(totals.travelMinutes),
       },
     ],
   ]);
@@ -105,7 +103,7 @@ function createTimesheetsSection({ timesheets, totals }) {
   });
 }
 
-/** Returns the document of the summary followed by `timesheetPages`. */
+/** Returns the summary followed by `timesheetPages`: `html` with the other fields of a `pdfDocument`. */
 export function buildMonthlyReportHtml({
   report,
   settings,

@@ -18,7 +18,7 @@ import {
 } from './sections';
 import { wrapText } from './wrapText';
 
-export const HIDDEN_BREAK_NOTE = 'Alle Stunden ohne Pausen.';
+export const HIDDEN_BREAK_NOTE = 'Pausen sind bereits abgezogen.';
 const TRAVEL_TIME_NOTE = 'Die Fahrzeit ist in den Stunden nicht enthalten.';
 
 export function createJobSection({ timesheet, client, template }) {

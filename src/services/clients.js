@@ -9,6 +9,7 @@ import {
 import { getCurrentTimestamp } from '../domain/dates';
 import { createId } from '../domain/ids';
 import { compareGermanText } from '../domain/text';
+import { COLLECTION_OWNER_ID, removeSharedCopies } from './files';
 
 export async function listClients(database) {
   const clients = await selectClients(database);
@@ -40,8 +41,12 @@ export function getClientUsage(database, clientId) {
 }
 
 /** Without `detachesTimesheets` the foreign key rejects deleting a client that has timesheets. */
-export function deleteClient(database, clientId, { detachesTimesheets }) {
-  return database.runInTransaction(async transaction => {
+export async function deleteClient(
+  { database, fileSystem },
+  clientId,
+  { detachesTimesheets },
+) {
+  await database.runInTransaction(async transaction => {
     if (detachesTimesheets) {
       await detachClientTimesheets(
         transaction,
@@ -51,6 +56,10 @@ export function deleteClient(database, clientId, { detachesTimesheets }) {
     }
     await deleteClientRow(transaction, clientId);
   });
+  // The deletion is committed. The next start repeats a removal that fails here.
+  await Promise.allSettled([
+    removeSharedCopies(fileSystem, COLLECTION_OWNER_ID),
+  ]);
 }
 
 /** Returns null when `clientId` is null or unknown. */

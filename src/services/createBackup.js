@@ -15,22 +15,20 @@ import { getCurrentDate, getCurrentTimestamp } from '../domain/dates';
 import { buildFileName } from '../domain/fileNames';
 import { formatDate } from '../domain/formatting';
 import { listImageUris } from '../domain/images';
+import { assertBackupFits } from './assertBackupFits';
+import { listExportUris, loadTimesheetsWithHistory } from './backupRecords';
 import {
-  assertBackupFits,
-  listExportUris,
-  loadTimesheetsWithHistory,
-} from './backupRecords';
-import {
+  COLLECTION_OWNER_ID,
   createSharePath,
   createTemporaryPath,
   discardPaths,
+  removeSharedCopies,
   resolveStoredPath,
-  shareAndConfirm,
 } from './files';
 import { updateSettings } from './settings';
+import { shareAndConfirm } from './shareAndConfirm';
 
 const TIMESHEETS_PER_BATCH = 50;
-const BACKUP_OWNER_ID = 'backups';
 
 /** Collects the files of a backup in `directory`, and tracks their size and the missing ones. */
 function createBackupWriter(fileSystem, directory) {
@@ -94,11 +92,13 @@ export async function createBackup(
   { database, fileSystem, zipArchive },
   onProgress,
 ) {
+  // An earlier backup would take the space that this one needs.
+  await removeSharedCopies(fileSystem, COLLECTION_OWNER_ID);
   const createdAt = getCurrentTimestamp();
   const directory = createTemporaryPath(fileSystem);
   const path = createSharePath(
     fileSystem,
-    BACKUP_OWNER_ID,
+    COLLECTION_OWNER_ID,
     buildFileName(['Stundensiegel', 'Sicherung', getCurrentDate()], 'zip'),
   );
   const writer = createBackupWriter(fileSystem, directory);

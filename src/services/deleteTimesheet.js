@@ -7,7 +7,7 @@ import {
 } from '../database/pendingRemovalRepository';
 import {
   removeSharedCopies,
-  REPORT_OWNER_ID,
+  COLLECTION_OWNER_ID,
   resolveStoredPath,
 } from './files';
 import { removeWizardStep } from './uiState';
@@ -37,6 +37,6 @@ export async function deleteTimesheet(dependencies, timesheetId) {
   await Promise.allSettled([
     removePendingFiles(dependencies),
     removeSharedCopies(fileSystem, timesheetId),
-    removeSharedCopies(fileSystem, REPORT_OWNER_ID),
+    removeSharedCopies(fileSystem, COLLECTION_OWNER_ID),
   ]);
 }

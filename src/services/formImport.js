@@ -1,5 +1,6 @@
 import { MAX_FORM_MEGABYTES } from '../domain/limits';
-import { createTemporaryPath, savePickedDocument } from './files';
+import { createTemporaryPath } from './files';
+import { savePickedDocument } from './savePickedDocument';
 
 /** Returns the page as a temporary image: `{ path, width, height, pageCount }`. */
 export async function renderFormPage(

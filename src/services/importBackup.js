@@ -13,9 +13,9 @@ import {
 } from '../domain/backupImport';
 import { pickFields } from '../domain/collections';
 import { listExportUris, loadTimesheetsWithHistory } from './backupRecords';
-import { discardPaths, resolveStoredPath } from './files';
+import { createTemporaryPath, discardPaths, resolveStoredPath } from './files';
 import { listUsedImageUris } from './images';
-import { readBackupBatch } from './inspectBackup';
+import { readBackupBatch } from './readBackupFile';
 
 // `context` is `{ transaction, fileSystem, backup, report, copiedPaths }`. Each step
 // adds to `report` and `copiedPaths`.
@@ -28,8 +28,11 @@ async function copyMissingFiles({ fileSystem, backup, copiedPaths }, fileUris) {
       !(await fileSystem.pathExists(storedPath)) &&
       (await fileSystem.pathExists(sourcePath))
     ) {
+      // Moving is atomic, so an interrupted import leaves no partial file in storage.
+      const temporaryPath = createTemporaryPath(fileSystem);
+      await fileSystem.copyFile(sourcePath, temporaryPath);
+      await fileSystem.moveFile(temporaryPath, storedPath);
       copiedPaths.push(storedPath);
-      await fileSystem.copyFile(sourcePath, storedPath);
     }
   }
 }

@@ -1,11 +1,9 @@
 import { AppError } from '../domain/AppError';
 import {
   BACKUP_FORMAT_VERSION,
-  backupBatchSchema,
   backupClientsSchema,
   backupSettingsSchema,
   CLIENTS_FILE_NAME,
-  getBatchFileName,
   isUnsafeEntryPath,
   MANIFEST_FILE_NAME,
   manifestHeaderSchema,
@@ -20,12 +18,11 @@ import {
   MAX_BACKUP_MEGABYTES,
 } from '../domain/limits';
 import { toComparisonKey } from '../domain/text';
-import {
-  assertBackupFits,
-  listExportUris,
-  readBackupFile,
-} from './backupRecords';
-import { createTemporaryPath, discardPaths, savePickedDocument } from './files';
+import { assertBackupFits } from './assertBackupFits';
+import { listExportUris } from './backupRecords';
+import { createTemporaryPath, discardPaths } from './files';
+import { readBackupBatch, readBackupFile } from './readBackupFile';
+import { savePickedDocument } from './savePickedDocument';
 
 async function assertExtractable(fileSystem, entries) {
   for (const { path, size } of entries) {
@@ -66,14 +63,6 @@ async function readManifest(fileSystem, directory) {
     );
   }
   return readBackupFile(fileSystem, path, manifestSchema);
-}
-
-export function readBackupBatch(fileSystem, directory, batchIndex) {
-  return readBackupFile(
-    fileSystem,
-    `${directory}/${getBatchFileName(batchIndex)}`,
-    backupBatchSchema,
-  );
 }
 
 function assertReferences(references, knownReferences) {

@@ -1,10 +1,16 @@
 import {
   selectHighestJobNumber,
-  selectLatestJobNumber,
+  selectLatestNumberedJob,
   selectTimesheetIdByJobNumber,
 } from '../database/jobNumberQueries';
 import { selectSettings } from '../database/settingsRepository';
-import { incrementJobNumber, splitJobNumber } from '../domain/jobNumber';
+import { getCurrentDate } from '../domain/dates';
+import {
+  incrementBeforeYear,
+  incrementJobNumber,
+  splitJobNumber,
+} from '../domain/jobNumber';
+import { toComparisonKey } from '../domain/text';
 
 const FIRST_SEQUENCE = '0001';
 
@@ -22,19 +28,40 @@ export async function findFreeJobNumber(database, firstCandidate) {
   return jobNumber;
 }
 
-/** Continues the series of `jobPrefix`, or else that of the latest job. Returns null without both. */
+async function continueSeries(database, prefix) {
+  const highestJobNumber = await selectHighestJobNumber(database, prefix);
+  return (
+    highestJobNumber &&
+    findFreeJobNumber(database, incrementJobNumber(highestJobNumber))
+  );
+}
+
+async function continueFromJob(database, { jobNumber, billingDate }) {
+  const year = billingDate.slice(0, 4);
+  const yearlyJobNumber = incrementBeforeYear(jobNumber, year);
+  if (!yearlyJobNumber) {
+    return continueSeries(database, splitJobNumber(jobNumber).stem);
+  }
+  const isUsable =
+    getCurrentDate().startsWith(year) &&
+    !(await selectTimesheetIdByJobNumber(database, yearlyJobNumber));
+  return isUsable ? yearlyJobNumber : null;
+}
+
+/** Continues the series of `jobPrefix`, or else that of the latest job. May return null. */
 export async function suggestJobNumber(database) {
   const { jobPrefix } = await selectSettings(database);
-  const latestJobNumber = await selectLatestJobNumber(database);
-  if (!jobPrefix && !latestJobNumber) {
-    return null;
+  const prefixedJobNumber =
+    jobPrefix && (await continueSeries(database, jobPrefix));
+  if (prefixedJobNumber) {
+    return prefixedJobNumber;
   }
-  const prefix = jobPrefix || splitJobNumber(latestJobNumber).stem;
-  const highestJobNumber = await selectHighestJobNumber(database, prefix);
-  return findFreeJobNumber(
-    database,
-    highestJobNumber
-      ? incrementJobNumber(highestJobNumber)
-      : prefix + FIRST_SEQUENCE,
-  );
+  const latestJob = await selectLatestNumberedJob(database);
+  if (
+    latestJob &&
+    toComparisonKey(latestJob.jobNumber).startsWith(toComparisonKey(jobPrefix))
+  ) {
+    return continueFromJob(database, latestJob);
+  }
+  return jobPrefix ? jobPrefix + FIRST_SEQUENCE : null;
 }

@@ -16,7 +16,7 @@ import { summarizeTimesheets } from '../domain/monthlyReport';
 import { NO_CLIENT_LABEL } from '../labels';
 import { buildMonthlyReportHtml } from '../pdf/monthlyReport';
 import { buildTimesheetPages } from '../pdf/timesheetPages';
-import { createSharePath, REPORT_OWNER_ID } from './files';
+import { createSharePath, COLLECTION_OWNER_ID } from './files';
 import {
   buildPrintData,
   loadPrintImages,
@@ -60,7 +60,7 @@ function buildReportFileName({ month, clientName }, extension) {
 export async function shareMonthlyCsv({ fileSystem, shareFile }, report) {
   const path = createSharePath(
     fileSystem,
-    REPORT_OWNER_ID,
+    COLLECTION_OWNER_ID,
     buildReportFileName(report, 'csv'),
   );
   await fileSystem.writeFile(path, buildMonthlyCsv(report.timesheets), 'utf8');
@@ -141,7 +141,7 @@ export async function getMonthlyReportDocument(
 
 export async function shareMonthlyReportPdf(dependencies, report, pdfDocument) {
   const file = await renderSharedPdf(dependencies, pdfDocument, {
-    ownerId: REPORT_OWNER_ID,
+    ownerId: COLLECTION_OWNER_ID,
     fileName: buildReportFileName(report, 'pdf'),
   });
   await dependencies.shareFile(file);

@@ -9,12 +9,8 @@ import {
   parseContentSnapshot,
 } from '../domain/snapshot';
 import { getStatusAfterExport } from '../domain/status';
-import {
-  createSharePath,
-  discardPaths,
-  resolveStoredPath,
-  shareAndConfirm,
-} from './files';
+import { createSharePath, discardPaths, resolveStoredPath } from './files';
+import { shareAndConfirm } from './shareAndConfirm';
 import { getTimesheet } from './timesheets';
 
 const PDF_MIME_TYPE = 'application/pdf';

@@ -1,4 +1,5 @@
 import {
+  hasAnyTimesheet,
   selectListRows,
   selectMinutesByMonth,
 } from '../database/timesheetListQueries';
@@ -20,7 +21,7 @@ function getRowMonthBounds(row) {
 export async function getTimesheetPage(database, filter = {}, cursor = null) {
   const rows = await selectListRows(database, { ...filter, cursor }, PAGE_SIZE);
   if (rows.length === 0) {
-    const hasTimesheets = (await selectListRows(database, {}, 1)).length > 0;
+    const hasTimesheets = await hasAnyTimesheet(database);
     return { rows, hasTimesheets, minutesByMonth: {}, nextCursor: null };
   }
   const lastRow = rows.at(-1);

@@ -17,7 +17,7 @@ import { createBackup, shareBackup } from '../../services/createBackup';
 const COMPLETION_DIALOG = {
   icon: 'shield-check-outline',
   title: 'Sicherung gespeichert?',
-  message: 'Sie zählt erst, wenn sie außerhalb dieses Geräts liegt.',
+  message: 'Die Sicherung zählt erst, wenn sie außerhalb dieses Geräts liegt.',
   confirmLabel: 'Ja',
   cancelLabel: 'Nein',
 };

@@ -18,24 +18,24 @@ function getDeletionTexts(client, { timesheetCount, signedCount }) {
   }
   const sentences = [
     `${formatCount(timesheetCount, 'Stundenzettel gehört', 'Stundenzettel gehören')} zu diesem Kunden.`,
-    'Er lässt sich nur löschen, wenn diese Zuordnung gelöst wird.',
+    'Er lässt sich nur löschen, wenn diese Zuordnung aufgehoben wird.',
     signedCount > 0 &&
       `${formatCount(signedCount, 'Unterschrift wird', 'Unterschriften werden')} dadurch ungültig.`,
   ];
   return {
     title: 'Kunde wird noch verwendet',
     message: sentences.filter(Boolean).join(' '),
-    confirmLabel: 'Lösen und löschen',
+    confirmLabel: 'Aufheben und löschen',
   };
 }
 
 export function ClientActions({ client, onDeleted }) {
-  const { database } = useDependencies();
+  const dependencies = useDependencies();
   const showDialog = useDialog();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const [confirmAndDelete] = useAction(async () => {
-    const usage = await getClientUsage(database, client.id);
+    const usage = await getClientUsage(dependencies.database, client.id);
     if (
       await showDialog({
         icon: 'trash-can-outline',
@@ -43,7 +43,7 @@ export function ClientActions({ client, onDeleted }) {
         ...getDeletionTexts(client, usage),
       })
     ) {
-      await deleteClient(database, client.id, {
+      await deleteClient(dependencies, client.id, {
         detachesTimesheets: usage.timesheetCount > 0,
       });
       onDeleted();

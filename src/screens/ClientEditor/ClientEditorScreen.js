@@ -5,17 +5,17 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { hasChangedValues } from '../../components/hasChangedValues';
 import { QueryFallbackScreen } from '../../components/QueryFallback';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { FormTextField, NAME_INPUT_PROPS } from '../../components/TextField';
 import { showSuccessToast } from '../../components/Toast';
 import {
-  applyClientFormValues,
-  clientFormSchema,
-  toClientFormValues,
-} from '../../domain/clientForm';
+  applyClientInput,
+  clientInputSchema,
+  toClientInput,
+} from '../../domain/clientInput';
 import { EXAMPLE_CLIENT_NAME } from '../../domain/exampleTimesheet';
-import { hasChangedValues } from '../../hooks/hasChangedValues';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardDialog } from '../../hooks/useDiscardDialog';
@@ -60,8 +60,8 @@ function ClientEditor({ client, formSettings }) {
   const dependencies = useDependencies();
   const confirmDiscard = useDiscardDialog();
   const form = useForm({
-    defaultValues: toClientFormValues(client),
-    resolver: zodResolver(clientFormSchema),
+    defaultValues: toClientInput(client),
+    resolver: zodResolver(clientInputSchema),
   });
   const disableLeaveGuard = useLeaveGuard(
     async () => !hasChangedValues(form) || confirmDiscard(),
@@ -84,7 +84,7 @@ function ClientEditor({ client, formSettings }) {
     form.handleSubmit(async formValues => {
       await saveClient(
         dependencies.database,
-        applyClientFormValues(client, formValues),
+        applyClientInput(client, formValues),
       );
       closeEditor('Kunde gespeichert');
     }),
@@ -93,7 +93,7 @@ function ClientEditor({ client, formSettings }) {
   const [openPreview] = useAction(async () => {
     const formValues = form.getValues();
     // The preview also works before a name has been entered.
-    const { data: previewClient } = clientFormSchema.safeParse({
+    const { data: previewClient } = clientInputSchema.safeParse({
       ...formValues,
       name: formValues.name.trim() || EXAMPLE_CLIENT_NAME,
     });

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Image, StyleSheet, Text, View } from 'react-native';
 import { SignatureDrawing } from '../../components/SignatureDrawing';
+import { useImageQuery } from '../../hooks/queries';
 import { layOutFormFields } from '../../pdf/formLayout';
 import { getFormGeometry } from '../../pdf/formPages';
 import { ABSOLUTE_FILL, FONT_FAMILIES, PAPER_COLORS, RADII } from '../../theme';
@@ -40,8 +41,23 @@ function SampleText({ textLayout: { lines, style, left, top, width }, scale }) {
   );
 }
 
+function SampleImage({ imageUri, size }) {
+  const { data: dataUri } = useImageQuery(imageUri);
+  return (
+    dataUri && <Image aria-hidden source={{ uri: dataUri }} style={size} />
+  );
+}
+
 function FieldBox({
-  fieldLayout: { field, rowIndex, box, svgPath, textLayout },
+  fieldLayout: {
+    field,
+    rowIndex,
+    box,
+    svgPath,
+    imageUri,
+    imageSize,
+    textLayout,
+  },
   scale,
   isSelected,
   onSelect,
@@ -67,6 +83,12 @@ function FieldBox({
           width={frame.width}
           height={frame.height}
           preserveAspectRatio="xMinYMax"
+        />
+      )}
+      {imageUri && (
+        <SampleImage
+          imageUri={imageUri}
+          size={scaleLengths(imageSize, scale)}
         />
       )}
       {hasHandle && <View style={styles.handle} />}

@@ -30,7 +30,7 @@ const ARROWS = [
     labels: {
       move: 'Nach oben',
       resize: 'Niedriger',
-      space: 'Zeilenabstand verkleinern',
+      rowSpacing: 'Zeilenabstand verkleinern',
     },
   },
   {
@@ -40,7 +40,7 @@ const ARROWS = [
     labels: {
       move: 'Nach unten',
       resize: 'Höher',
-      space: 'Zeilenabstand vergrößern',
+      rowSpacing: 'Zeilenabstand vergrößern',
     },
   },
   {
@@ -55,7 +55,7 @@ const MODES = {
   move: { label: 'Position', applyDelta: moveField },
   resize: { label: 'Größe', applyDelta: resizeField },
   // A quarter step, because the last row moves three times as far.
-  space: {
+  rowSpacing: {
     label: 'Zeilenabstand',
     applyDelta: (template, fieldKey, delta) =>
       changeRowSpacing(template, delta.y / 4),
@@ -72,12 +72,12 @@ function CoverageNote({ printData }) {
     <Column style={styles.panel}>
       <AppText weight="semiBold" isInBar>
         {isComplete
-          ? 'Alle Angaben haben ein Feld'
-          : 'Ohne Feld, kommt auf eine Anlage'}
+          ? 'Die Grundangaben haben ein Feld'
+          : 'Noch ohne Feld – steht in der Anlage'}
       </AppText>
       <AppText size="label" color="textSecondary" numberOfLines={3} isInBar>
         {isComplete
-          ? 'Was nicht in sein Feld passt, steht auf einer Anlage.'
+          ? 'Zu lange Texte stehen in einer Anlage, ebenso Qualifikation, Fahrzeit und Anmerkung ohne Feld.'
           : missingLabels.join(', ')}
       </AppText>
     </Column>
@@ -94,7 +94,7 @@ export function FieldControls({ printData, fieldKey, onChange }) {
   const { template } = printData;
   const field = FORM_FIELDS[fieldKey];
   const chips = (
-    field.isPerWorker ? ['move', 'resize', 'space'] : ['move', 'resize']
+    field.isPerWorker ? ['move', 'resize', 'rowSpacing'] : ['move', 'resize']
   ).map(chipMode => ({
     label: MODES[chipMode].label,
     isSelected: chipMode === mode,

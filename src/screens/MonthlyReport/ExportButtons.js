@@ -7,7 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { shareMonthlyCsv } from '../../services/monthlyReport';
 
-export function ExportButtons({ report, onChooseClient }) {
+export function ExportButtons({ report, disabled, onChooseClient }) {
   const navigation = useNavigation();
   const dependencies = useDependencies();
   const showDialog = useDialog();
@@ -40,6 +40,7 @@ export function ExportButtons({ report, onChooseClient }) {
         icon="table"
         variant="secondary"
         flexGrow={2}
+        disabled={disabled}
         isBusy={isSharing}
         onPress={shareTable}
       />
@@ -47,6 +48,7 @@ export function ExportButtons({ report, onChooseClient }) {
         label="Sammel-PDF"
         icon="file-multiple-outline"
         flexGrow={1}
+        disabled={disabled}
         onPress={openPreview}
       />
     </ButtonRow>

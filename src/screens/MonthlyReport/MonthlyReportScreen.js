@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { ActiveFilter } from '../../components/ActiveFilter';
 import { CardList } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Note } from '../../components/FieldMessage';
 import { ListRow } from '../../components/ListRow';
+import { Note } from '../../components/Note';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -66,7 +66,7 @@ function ReportContent({ report, grouping, onGroupingChange, onClientSelect }) {
         onSelect={canSelectClient ? onClientSelect : null}
       />
       {canSelectClient && (
-        <Note text="Ein Tipp auf einen Kunden beschränkt Übersicht, Tabelle und Sammel-PDF auf ihn." />
+        <Note text="Kunden antippen, um Übersicht, Tabelle und Sammel-PDF auf ihn einzugrenzen." />
       )}
     </ScreenScrollView>
   );
@@ -108,6 +108,7 @@ export function MonthlyReportScreen() {
       footer={
         report?.timesheets.length > 0 && (
           <ExportButtons
+            disabled={query.isPlaceholderData}
             report={report}
             onChooseClient={() => setGrouping('clients')}
           />

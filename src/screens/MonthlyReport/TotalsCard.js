@@ -7,6 +7,7 @@ import {
   formatDistance,
   formatHours,
   formatNumber,
+  formatTravelHours,
   joinDetails,
 } from '../../domain/formatting';
 import { DAY_TYPE_LABELS } from '../../labels';
@@ -20,8 +21,7 @@ export function TotalsCard({ report: { timesheets, totals } }) {
           {joinDetails([
             `${formatNumber(timesheets.length)} Stundenzettel`,
             formatDistance(totals.distanceKm),
-            totals.travelMinutes > 0 &&
-              `${formatHours(totals.travelMinutes)} Fahrzeit`,
+            formatTravelHours(totals.travelMinutes),
           ])}
         </AppText>
         <AppText size="display" weight="bold" color="primary" isTabular>

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card, CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { LogoRow, PhotoPermissionBanner } from '../../components/LogoRow';
+import { LogoRow } from '../../components/LogoRow';
 import { OptionSheet } from '../../components/OptionSheet';
+import { PhotoPermissionBanner } from '../../components/PhotoPermissionBanner';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -25,7 +26,7 @@ import { useSettingsForm } from './useSettingsForm';
 const TITLE = 'Einstellungen';
 
 const HOLIDAY_OPTIONS = [
-  { value: null, label: 'Nicht erkennen' },
+  { value: null, label: 'Kein Bundesland' },
   ...Object.entries(STATE_NAMES).map(([value, label]) => ({ value, label })),
 ];
 

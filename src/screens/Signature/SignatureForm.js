@@ -47,7 +47,7 @@ export function SignatureForm({ details }) {
       isUntouched ||
       confirmDiscard({
         title: 'Unterschrift verwerfen?',
-        message: 'Sie ist noch nicht bestätigt.',
+        message: 'Die Unterschrift ist noch nicht bestätigt.',
       })
     );
   });

@@ -32,7 +32,9 @@ export function SignaturePaper({ strokes, onStrokesChange }) {
   return (
     <View
       role="group"
-      aria-label="Unterschriftenfeld"
+      accessible
+      aria-label={`Unterschriftenfeld. ${CONFIRMATION_SENTENCE}`}
+      accessibilityHint="Zweimal tippen, halten und dann unterschreiben"
       style={styles.paper}
       onLayout={refitStrokes}
     >
@@ -51,7 +53,7 @@ export function SignaturePaper({ strokes, onStrokesChange }) {
         <View style={styles.prompt}>
           <AppText size="label" weight="medium" isInBar style={styles.sentence}>
             {strokes.length > 0
-              ? 'Bitte etwas länger unterschreiben'
+              ? 'Bitte vollständig unterschreiben'
               : 'Hier mit dem Finger unterschreiben'}
           </AppText>
         </View>

@@ -11,10 +11,10 @@ import { deleteTimesheet } from '../../services/deleteTimesheet';
 
 function getDeletionMessage({ signatures, exportRecords }) {
   if (signatures.length > 0) {
-    return 'Die Unterschrift und alle gespeicherten PDFs werden mit gelöscht.';
+    return 'Die Unterschrift und alle gespeicherten PDFs werden ebenfalls gelöscht.';
   }
   return exportRecords.length > 0
-    ? 'Alle gespeicherten PDFs werden mit gelöscht.'
+    ? 'Alle gespeicherten PDFs werden ebenfalls gelöscht.'
     : 'Der Entwurf wird gelöscht.';
 }
 

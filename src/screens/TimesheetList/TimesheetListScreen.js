@@ -72,26 +72,30 @@ function FirstStartState({ onCreate }) {
   );
 }
 
-function ListContent({ query, hasFilter, onResetFilter, onCreate }) {
+function getNoMatchMessage({ searchQuery, status }) {
+  return searchQuery
+    ? 'Die Suche findet Auftragsnummer, Kunde, Einsatzort und Prüfcode.'
+    : `Kein Stundenzettel hat den Status „${STATUS_LABELS[status]}“.`;
+}
+
+function ListContent({ query, searchQuery, status, onResetFilter }) {
   if (!query.data || query.isError) {
     return <QueryFallback query={query} />;
   }
-  if (query.data.pages[0].rows.length === 0) {
+  const hasFilter = Boolean(searchQuery || status);
+  if (hasFilter && query.data.pages[0].rows.length === 0) {
     return (
       <NoMatchState
-        message="Die Suche findet Auftragsnummer, Kunde, Einsatzort und Prüfcode."
+        message={getNoMatchMessage({ searchQuery, status })}
         onReset={onResetFilter}
       />
     );
   }
   return (
-    <>
-      <TimesheetList
-        query={query}
-        header={hasFilter ? null : <BackupReminder />}
-      />
-      <FloatingButton label={NEW_TIMESHEET_LABEL} onPress={onCreate} />
-    </>
+    <TimesheetList
+      query={query}
+      header={searchQuery ? null : <BackupReminder />}
+    />
   );
 }
 
@@ -145,12 +149,17 @@ export function TimesheetListScreen({ navigation }) {
       {hasTimesheets === false ? (
         <FirstStartState onCreate={openWizard} />
       ) : (
-        <ListContent
-          query={query}
-          hasFilter={Boolean(searchQuery || status)}
-          onResetFilter={resetFilter}
-          onCreate={openWizard}
-        />
+        <>
+          <ListContent
+            query={query}
+            searchQuery={searchQuery}
+            status={status}
+            onResetFilter={resetFilter}
+          />
+          {hasTimesheets && (
+            <FloatingButton label={NEW_TIMESHEET_LABEL} onPress={openWizard} />
+          )}
+        </>
       )}
     </Screen>
   );

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
-import { Note } from '../../components/FieldMessage';
 import { OptionRow } from '../../components/ListRow';
+import { Note } from '../../components/Note';
 import { SelectField } from '../../components/SelectField';
 import { Sheet } from '../../components/Sheet';
 import { NAME_INPUT_PROPS, TextField } from '../../components/TextField';
@@ -113,7 +113,7 @@ function ClientPicker({ clients, clientId, onSelect }) {
       </CardList>
       {hiddenCount > 0 && (
         <Note
-          text={`Die Suche findet ${formatCount(hiddenCount, 'weiteren Kunden', 'weitere Kunden')}.`}
+          text={`${formatCount(hiddenCount, 'weiterer Kunde', 'weitere Kunden')} – bitte suchen`}
         />
       )}
     </>

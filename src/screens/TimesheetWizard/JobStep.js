@@ -13,12 +13,12 @@ import { ClientField } from './ClientField';
 import { SuggestionField } from './SuggestionField';
 
 function toLocationSuggestion({ location, distanceKm }) {
-  if (distanceKm === 0) {
-    return { text: location };
-  }
   return {
     text: location,
-    label: joinDetails([location, formatDistance(distanceKm)]),
+    label: joinDetails([
+      location,
+      distanceKm > 0 && formatDistance(distanceKm),
+    ]),
     otherValues: { distanceKm: formatUngroupedNumber(distanceKm) },
   };
 }

@@ -78,9 +78,7 @@ export function WorkerCard({ form, index, knownWorkers, onRemove }) {
     .filter(({ name }) => !otherNames.includes(name))
     .map(({ name, qualification }) => ({
       text: name,
-      otherValues: qualification
-        ? { [`${path}.qualification`]: qualification }
-        : {},
+      otherValues: { [`${path}.qualification`]: qualification },
     }));
   return (
     <RowCard

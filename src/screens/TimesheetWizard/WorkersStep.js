@@ -1,9 +1,9 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
-import { Note } from '../../components/FieldMessage';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { Note } from '../../components/Note';
 import { pickFields } from '../../domain/collections';
 import { MAX_WORKER_COUNT } from '../../domain/limits';
 import { createWorkerEntry } from '../../domain/timesheet';

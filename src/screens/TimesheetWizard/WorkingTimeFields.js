@@ -13,10 +13,12 @@ import {
   WORKING_TIME_FIELDS,
 } from '../../domain/timesheetForm';
 import { endsOnNextDay, getWorkingTimeHints } from '../../domain/workingTime';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { BREAK_INPUT_LABEL, FIELD_LABELS } from '../../labels';
 import { ValueChips } from './ValueChips';
 
 const COMMON_BREAKS = ['0', '15', '30', '45', '60'];
+const TYPING_PAUSE_MILLISECONDS = 700;
 const FOUR_DIGIT_TIME = /^\d\d:?\d\d$/;
 
 const HINT_TEXTS = {
@@ -34,7 +36,12 @@ function formatBreakLabel(minutesText) {
   return `${formatMinutes(minutesText)} Pause`;
 }
 
-function WorkingTimeHints({ workingTime }) {
+function WorkingTimeHints({ workingTime, hasNormalizedTimes }) {
+  // "1" on the way to "1530" is a valid time too, so hints wait for a pause in typing.
+  const hasTypingPaused = useDelayedFlag(true, TYPING_PAUSE_MILLISECONDS);
+  if (!hasNormalizedTimes && !hasTypingPaused) {
+    return null;
+  }
   return (
     <>
       {endsOnNextDay(workingTime) && (
@@ -72,9 +79,6 @@ export function WorkingTimeFields({ form, path }) {
       .filter(Boolean),
   );
   const workingTime = parseWorkingTime({ start, end, breakMinutes });
-  // "1" on the way to "1530" is a valid time too, but no reason for a hint.
-  const hasSettledTimes =
-    workingTime?.start === start && workingTime?.end === end;
 
   function validateFilledFields() {
     form.trigger(fieldNames.filter(name => form.getValues(name)));
@@ -90,6 +94,7 @@ export function WorkingTimeFields({ form, path }) {
       placeholder: '––:––',
       isErrorMessageHidden: true,
       onChangeText: (text, previousText) => {
+        // Adding or deleting the colon of a complete time must not move the focus.
         const isColonEdit =
           countDigits(previousText) === 4 &&
           text.length !== previousText.length;
@@ -131,7 +136,15 @@ export function WorkingTimeFields({ form, path }) {
       {[...errorMessages].map(errorMessage => (
         <FieldMessage key={errorMessage} text={errorMessage} />
       ))}
-      {hasSettledTimes && <WorkingTimeHints workingTime={workingTime} />}
+      {workingTime && (
+        <WorkingTimeHints
+          key={`${start}–${end}`}
+          workingTime={workingTime}
+          hasNormalizedTimes={
+            workingTime.start === start && workingTime.end === end
+          }
+        />
+      )}
       <ValueChips
         form={form}
         name={breakName}

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useDialog } from '../../components/DialogProvider';
+import { hasChangedValues } from '../../components/hasChangedValues';
+import { showSuccessToast } from '../../components/Toast';
 import { hasEqualContent } from '../../domain/snapshot';
 import { hasValidSignature } from '../../domain/status';
 import { parseDraft, toFormValues } from '../../domain/timesheetForm';
 import { ERROR_MESSAGES } from '../../errorMessages';
-import { hasChangedValues } from '../../hooks/hasChangedValues';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardDialog } from '../../hooks/useDiscardDialog';
 import { FIELD_LABELS } from '../../labels';
@@ -29,15 +30,18 @@ export function useDraftPersistence(form, initialTimesheet) {
   const confirmDiscard = useDiscardDialog();
   const [storedTimesheet, setStoredTimesheet] = useState(initialTimesheet);
   const isStored = storedTimesheet.createdAt !== undefined;
+  // The proposed number of a follow-up is no fallback, since it may exceed the limit.
+  const storedJobNumber = isStored ? storedTimesheet.jobNumber : '';
 
-  const parseForm = () => parseDraft(form.getValues(), storedTimesheet);
   const invalidatesSignature = draft =>
     hasValidSignature(storedTimesheet) &&
     !hasEqualContent(storedTimesheet, draft);
   const revertJobNumber = draft => ({
     ...draft,
-    jobNumber: storedTimesheet.jobNumber,
+    jobNumber: storedJobNumber,
   });
+  const parseForm = () =>
+    parseDraft(form.getValues(), revertJobNumber(storedTimesheet));
 
   async function storeDraft(draft, step) {
     const { status, createdAt } = await saveTimesheet(database, draft);
@@ -106,13 +110,17 @@ export function useDraftPersistence(form, initialTimesheet) {
     if (fieldErrors.length > 0 && !(await confirmDiscardOfInput(fieldErrors))) {
       return false;
     }
-    if (!(await isJobNumberTaken(database, draft))) {
-      return saveDraft(step, draft);
+    if (await isJobNumberTaken(database, draft)) {
+      const isDiscarded = await confirmDiscardOfJobNumber();
+      return (
+        isDiscarded && (!isStored || saveDraft(step, revertJobNumber(draft)))
+      );
     }
-    if (!(await confirmDiscardOfJobNumber())) {
-      return false;
+    const mayClose = await saveDraft(step, draft);
+    if (!isStored) {
+      showSuccessToast(`Entwurf ${draft.jobNumber} gespeichert`);
     }
-    return !isStored || saveDraft(step, revertJobNumber(draft));
+    return mayClose;
   }
 
   return {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import {
   findFirstInvalidField,
   STEP_FIELDS,
@@ -40,6 +41,8 @@ export function useWizardNavigation(form, persistence, initialStep) {
       field = { step: 'job', name: 'jobNumber' };
     }
     if (field) {
+      // A field that already has the focus would not scroll into view.
+      Keyboard.dismiss();
       setStep(field.step);
       setInvalidField(field);
     }

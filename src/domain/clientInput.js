@@ -5,7 +5,7 @@ import { clientNameSchema, createTextSchema } from './inputSchemas';
 import { MAX_TEXT_LENGTHS } from './limits';
 import { STANDARD_TEMPLATE } from './template';
 
-export const clientFormSchema = z.object({
+export const clientInputSchema = z.object({
   name: clientNameSchema,
   contact: createTextSchema(MAX_TEXT_LENGTHS.clientContact),
   notes: createTextSchema(MAX_TEXT_LENGTHS.clientNotes, { isMultiline: true }),
@@ -18,7 +18,7 @@ export const clientFormSchema = z.object({
 });
 
 /** `client` is null for a new client. */
-export function toClientFormValues(client) {
+export function toClientInput(client) {
   return {
     name: client?.name ?? '',
     contact: client?.contact ?? '',
@@ -28,7 +28,7 @@ export function toClientFormValues(client) {
 }
 
 /** A client whose template settings are all standard has no template. */
-export function applyClientFormValues(client, formValues) {
+export function applyClientInput(client, formValues) {
   const templateSettings = pickFields(
     formValues.template,
     Object.keys(STANDARD_TEMPLATE),
