@@ -15,7 +15,7 @@ function readLicenseText(filePath) {
     .trim()
     .split(/\n\s*\n/);
   return paragraphs
-    .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
+    .map(paragraph => paragraph.replace(/(\s|[-=]{4,})+/g, ' ').trim())
     .join('\n\n');
 }
 

@@ -91,8 +91,8 @@ function NavigatorWithOverlays() {
             <Navigator />
           </OverlayBackground>
         </BottomSheetModalProvider>
+        <ToastHost />
       </DialogProvider>
-      <ToastHost />
     </OverlayProvider>
   );
 }

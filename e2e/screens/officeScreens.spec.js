@@ -115,6 +115,9 @@ test('captures the settings and the backup', async ({
   await captureScreen('settings-about');
   await app.tapButtons(/^Lizenzen/);
   await captureScreen('settings-licenses');
+  await app.tapButtons(/^Inter/);
+  await captureScreen('settings-license-sheet');
+  await app.tapButtons('Schließen');
   await app.tapButtons('Zurück', 'Zurück', /^Sicherung erstellen/);
   await app.getButton('Speichern oder senden').waitFor();
   await captureScreen('backup-ready');
@@ -138,4 +141,29 @@ test('captures the settings and the backup', async ({
   await app.tapButtons('Einlesen');
   await app.getButton('Fertig').waitFor();
   await captureScreen('backup-import-report');
+});
+
+test('captures a month past the limit and a long backup', async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await app.open({
+    timesheets: Array.from({ length: 201 }, (_, index) =>
+      describeTimesheet({ jobNumber: `K-${index}` }),
+    ),
+  });
+  await app.tapButtons('Monatsübersicht', 'Sammel-PDF');
+  await captureScreen('report-limit-dialog');
+  // The backup stalls at its check of the free space, halfway through.
+  await page.evaluate(() => {
+    navigator.storage.estimate = () => new Promise(() => {});
+  });
+  await app.tapButtons(
+    'Abbrechen',
+    'Zurück',
+    'Einstellungen',
+    /^Sicherung erstellen/,
+  );
+  await captureScreen('backup-progress');
 });

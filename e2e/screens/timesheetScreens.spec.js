@@ -36,6 +36,7 @@ test('captures a first timesheet', async ({ app, captureScreen }) => {
 
 test('captures the list and a repeat job', async ({
   app,
+  hasLongestContent,
   captureScreen,
   screenRecords,
 }) => {
@@ -58,6 +59,11 @@ test('captures the list and a repeat job', async ({
   await captureScreen('wizard-workers-suggestions');
   await app.tapButtons(/^Wie zuletzt/);
   await captureScreen('wizard-workers');
+  if (!hasLongestContent) {
+    await app.getButton('Weitere Angaben').first().tap();
+  }
+  await app.getButton('Helfer').first().scrollIntoViewIfNeeded();
+  await captureScreen('wizard-workers-optional-fields');
   await app.finishWizard();
   await captureScreen('detail-draft');
 });

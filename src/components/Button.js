@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDelayedFlag } from '../hooks/useDelayedFlag';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { RADII, SIZES, SPACING, useColors } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -25,6 +26,8 @@ export function Button({
   const colors = useColors();
   const { color, container } = VARIANTS[variant];
   const showsSpinner = useDelayedFlag(isBusy);
+  const isNarrow = useIsNarrowWindow();
+  const showsIcon = icon && !showsSpinner && !(isNarrow && flexGrow);
   return (
     <Touchable
       aria-label={label}
@@ -37,7 +40,7 @@ export function Button({
       {...touchableProps}
     >
       {showsSpinner && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!showsSpinner && icon && <Icon name={icon} size={20} color={color} />}
+      {showsIcon && <Icon name={icon} size={20} color={color} />}
       <AppText weight="semiBold" color={color} isCentered isInBar>
         {label}
       </AppText>

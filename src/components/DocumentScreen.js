@@ -60,7 +60,13 @@ export function DocumentScreen({
       toolbar={
         <Column gap="xs" style={styles.toolbar}>
           <Row isSpread isWrapping>
-            <AppText size="label" color="textSecondary" isInBar>
+            <AppText
+              size="label"
+              color="textSecondary"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              isInBar
+            >
               {joinDetails([
                 description,
                 formatCount(pdfDocument.pageCount, 'Seite', 'Seiten'),

@@ -94,10 +94,11 @@ export function EmptyState({ icon, title, message, isError, children }) {
   );
 }
 
-export function NoMatchState({ message, onReset }) {
+export function NoMatchState({ message, onReset, children }) {
   return (
     <EmptyState icon="magnify" title="Keine Treffer" message={message}>
       <Button label="Alle anzeigen" variant="secondary" onPress={onReset} />
+      {children}
     </EmptyState>
   );
 }

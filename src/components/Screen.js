@@ -6,6 +6,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { CONTENT_COLUMN, createThemedStyles, SIZES, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { HeaderButton } from './IconButton';
@@ -26,6 +27,7 @@ function Header({ title, variant, actions, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowWindow();
   const isHome = variant === 'home';
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
@@ -46,7 +48,7 @@ function Header({ title, variant, actions, children }) {
         )}
         <AppText
           role="heading"
-          size={isHome ? 'headline' : 'title'}
+          size={isHome && !isNarrow ? 'headline' : 'title'}
           weight={isHome ? 'bold' : 'semiBold'}
           color="onHeader"
           numberOfLines={1}

@@ -13,6 +13,7 @@ export function ScreenList(listProps) {
   return (
     <FlatList
       windowSize={7}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDayOfMonth, formatHours } from '../domain/formatting';
 import { hasValidSignature } from '../domain/status';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { NO_CLIENT_LABEL } from '../labels';
 import { SPACING } from '../theme';
 import { AppText } from './AppText';
@@ -19,13 +20,16 @@ export const TimesheetRow = memo(function TimesheetRow({
   isLast,
   onPress,
 }) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Touchable onPress={() => onPress(row.id)} style={styles.row}>
-        <PageThumbnail
-          accentColor={row.accentColor}
-          isSigned={hasValidSignature(row)}
-        />
+        {!isNarrow && (
+          <PageThumbnail
+            accentColor={row.accentColor}
+            isSigned={hasValidSignature(row)}
+          />
+        )}
         <Column isFlexible style={styles.text}>
           <Row isSpread isWrapping>
             <AppText weight="semiBold">{row.jobNumber}</AppText>

@@ -61,37 +61,44 @@ async function insertChildRows(transaction, timesheets) {
   }
 }
 
-async function selectChildRows(database, tableName, timesheetIds) {
+async function attachChildRows(database, tableName, timesheets) {
   const rows = await database.getAll(
     `SELECT * FROM ${tableName} WHERE timesheetId IN ${JSON_VALUES}
      ORDER BY timesheetId, position`,
-    [JSON.stringify(timesheetIds)],
+    [JSON.stringify(timesheets.map(({ id }) => id))],
   );
-  return groupBy(rows, row => row.timesheetId);
+  const rowsByTimesheetId = groupBy(rows, row => row.timesheetId);
+  return timesheets.map(timesheet => ({
+    ...timesheet,
+    [tableName]: rowsByTimesheetId.get(timesheet.id) ?? [],
+  }));
+}
+
+async function selectWithWorkerEntries(database, conditionSql, parameters) {
+  const rows = await database.getAll(
+    `SELECT ${TIMESHEET_COLUMNS.join(', ')} FROM timesheets
+     WHERE ${conditionSql} ORDER BY billingDate, createdAt, id`,
+    parameters,
+  );
+  return attachChildRows(database, 'workerEntries', rows);
 }
 
 /** Returns the timesheets with their worker entries and material lines, oldest first. */
 export async function selectTimesheets(database, timesheetIds) {
-  const rows = await database.getAll(
-    `SELECT ${TIMESHEET_COLUMNS.join(', ')} FROM timesheets
-     WHERE id IN ${JSON_VALUES} ORDER BY billingDate, createdAt, id`,
+  const timesheets = await selectWithWorkerEntries(
+    database,
+    `id IN ${JSON_VALUES}`,
     [JSON.stringify(timesheetIds)],
   );
-  const workerEntries = await selectChildRows(
-    database,
-    'workerEntries',
-    timesheetIds,
-  );
-  const materialLines = await selectChildRows(
-    database,
-    'materialLines',
-    timesheetIds,
-  );
-  return rows.map(row => ({
-    ...row,
-    workerEntries: workerEntries.get(row.id) ?? [],
-    materialLines: materialLines.get(row.id) ?? [],
-  }));
+  return attachChildRows(database, 'materialLines', timesheets);
+}
+
+/** Returns the timesheets of a period without their material lines, oldest first. */
+export function selectReportTimesheets(database, { firstDate, lastDate }) {
+  return selectWithWorkerEntries(database, 'billingDate BETWEEN ? AND ?', [
+    firstDate,
+    lastDate,
+  ]);
 }
 
 export async function selectTimesheet(database, timesheetId) {
@@ -132,12 +139,10 @@ export async function deleteTimesheetRow(transaction, timesheetId) {
   ]);
 }
 
-/** Returns the ids of all timesheets, or of those within `dateBounds`, oldest first. */
-export async function selectTimesheetIds(database, dateBounds) {
+/** Returns the ids of all timesheets, oldest first. */
+export async function selectTimesheetIds(database) {
   const rows = await database.getAll(
-    `SELECT id FROM timesheets ${dateBounds ? 'WHERE billingDate BETWEEN ? AND ?' : ''}
-     ORDER BY billingDate, createdAt, id`,
-    dateBounds ? [dateBounds.firstDate, dateBounds.lastDate] : [],
+    'SELECT id FROM timesheets ORDER BY billingDate, createdAt, id',
   );
   return rows.map(row => row.id);
 }

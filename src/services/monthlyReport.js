@@ -2,7 +2,7 @@ import { selectClients } from '../database/clientRepository';
 import { selectSettings } from '../database/settingsRepository';
 import { selectSignatures } from '../database/signatureRepository';
 import {
-  selectTimesheetIds,
+  selectReportTimesheets,
   selectTimesheets,
 } from '../database/timesheetRepository';
 import { AppError } from '../domain/AppError';
@@ -16,7 +16,7 @@ import { summarizeTimesheets } from '../domain/monthlyReport';
 import { NO_CLIENT_LABEL } from '../labels';
 import { buildMonthlyReportHtml } from '../pdf/monthlyReport';
 import { buildTimesheetPages } from '../pdf/timesheetPages';
-import { createSharePath, COLLECTION_OWNER_ID } from './files';
+import { COLLECTION_OWNER_ID, createSharePath } from './files';
 import {
   buildPrintData,
   loadPrintImages,
@@ -31,12 +31,12 @@ export async function getMonthlyReport(database, { month, clientId }) {
   const clientsById = new Map(
     (await selectClients(database)).map(client => [client.id, client]),
   );
-  const timesheetIds = await selectTimesheetIds(
+  const monthTimesheets = await selectReportTimesheets(
     database,
     getMonthBounds(month),
   );
   const isNarrowed = clientId !== undefined;
-  const timesheets = (await selectTimesheets(database, timesheetIds))
+  const timesheets = monthTimesheets
     .filter(timesheet => !isNarrowed || timesheet.clientId === clientId)
     .map(timesheet => {
       const client = clientsById.get(timesheet.clientId) ?? null;
@@ -71,12 +71,14 @@ export async function shareMonthlyCsv({ fileSystem, shareFile }, report) {
   });
 }
 
-async function loadPrintDataList(database, timesheets) {
-  const settings = await selectSettings(database);
-  const signatures = await selectSignatures(
-    database,
-    timesheets.map(({ id }) => id),
+async function loadPrintDataList(database, reportTimesheets) {
+  const clientsByTimesheetId = new Map(
+    reportTimesheets.map(({ id, client }) => [id, client]),
   );
+  const timesheetIds = [...clientsByTimesheetId.keys()];
+  const timesheets = await selectTimesheets(database, timesheetIds);
+  const settings = await selectSettings(database);
+  const signatures = await selectSignatures(database, timesheetIds);
   const validSignatures = new Map(
     signatures
       .filter(({ valid }) => valid)
@@ -85,7 +87,7 @@ async function loadPrintDataList(database, timesheets) {
   return timesheets.map(timesheet =>
     buildPrintData({
       timesheet,
-      client: timesheet.client,
+      client: clientsByTimesheetId.get(timesheet.id),
       signature: validSignatures.get(timesheet.id) ?? null,
       settings,
     }),

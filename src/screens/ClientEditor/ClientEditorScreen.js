@@ -41,7 +41,7 @@ function ClientFields({ form }) {
         name="contact"
         nextFieldName="notes"
         label="Kontaktzeile"
-        placeholder="Ansprechpartner oder Anschrift"
+        placeholder="Person oder Anschrift"
         {...NAME_INPUT_PROPS}
       />
       <FormTextField

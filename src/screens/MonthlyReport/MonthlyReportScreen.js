@@ -41,7 +41,7 @@ function ReportContent({ report, grouping, onGroupingChange, onClientSelect }) {
     );
   }
   return (
-    <ScreenScrollView>
+    <ScreenScrollView key={JSON.stringify(selection)}>
       <TotalsCard report={report} />
       {unsignedCount > 0 && (
         <CardList>

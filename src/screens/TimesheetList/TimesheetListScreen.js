@@ -78,7 +78,7 @@ function getNoMatchMessage({ searchQuery, status }) {
     : `Kein Stundenzettel hat den Status „${STATUS_LABELS[status]}“.`;
 }
 
-function ListContent({ query, searchQuery, status, onResetFilter }) {
+function ListContent({ query, searchQuery, status, onResetFilter, onCreate }) {
   if (!query.data || query.isError) {
     return <QueryFallback query={query} />;
   }
@@ -88,14 +88,19 @@ function ListContent({ query, searchQuery, status, onResetFilter }) {
       <NoMatchState
         message={getNoMatchMessage({ searchQuery, status })}
         onReset={onResetFilter}
-      />
+      >
+        <Button label={NEW_TIMESHEET_LABEL} icon="plus" onPress={onCreate} />
+      </NoMatchState>
     );
   }
   return (
-    <TimesheetList
-      query={query}
-      header={searchQuery ? null : <BackupReminder />}
-    />
+    <>
+      <TimesheetList
+        query={query}
+        header={searchQuery ? null : <BackupReminder />}
+      />
+      <FloatingButton label={NEW_TIMESHEET_LABEL} onPress={onCreate} />
+    </>
   );
 }
 
@@ -149,17 +154,13 @@ export function TimesheetListScreen({ navigation }) {
       {hasTimesheets === false ? (
         <FirstStartState onCreate={openWizard} />
       ) : (
-        <>
-          <ListContent
-            query={query}
-            searchQuery={searchQuery}
-            status={status}
-            onResetFilter={resetFilter}
-          />
-          {hasTimesheets && (
-            <FloatingButton label={NEW_TIMESHEET_LABEL} onPress={openWizard} />
-          )}
-        </>
+        <ListContent
+          query={query}
+          searchQuery={searchQuery}
+          status={status}
+          onResetFilter={resetFilter}
+          onCreate={openWizard}
+        />
       )}
     </Screen>
   );
