@@ -8,7 +8,6 @@ const SCHEME_INDEPENDENT_COLORS = {
   onHeader: '#FFFFFF',
   onHeaderSecondary: '#C9D8EE',
   headerControl: 'rgba(255, 255, 255, 0.16)',
-  scrim: 'rgba(10, 20, 36, 0.55)',
   chartHoliday: '#F28A1E',
 };
 
@@ -22,6 +21,7 @@ const LIGHT_COLORS = {
   background: '#F1F2F4',
   surface: '#FFFFFF',
   canvas: '#DCE1E9',
+  scrim: 'rgba(10, 20, 36, 0.55)',
   text: '#14233A',
   textSecondary: '#556680',
   divider: '#DDE2E9',
@@ -47,6 +47,7 @@ const DARK_COLORS = {
   background: '#0D1624',
   surface: '#172336',
   canvas: '#0D1624',
+  scrim: 'rgba(0, 0, 0, 0.7)',
   text: '#EDF2F9',
   textSecondary: '#A3B1C6',
   divider: '#29364A',

@@ -50,5 +50,5 @@ test('adds a further worker field to the existing row', () => {
   expect(
     addField(TEMPLATE, 'workerStart', { x: 50, y: 50 }).fieldPositions
       .workerStart,
-  ).toMatchObject({ x: 41, y: 20, h: 4 });
+  ).toMatchObject({ x: 40, y: 20, h: 4 });
 });

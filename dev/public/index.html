@@ -21,8 +21,8 @@
         <form class="switches" lang="en">
           <h1>Stundensiegel</h1>
           <p>
-            Browser preview with stand-ins for the phone. Esc is Android's back
-            button.
+            Browser preview with stand-ins for the phone. Esc closes a sheet or
+            dialog, as Android's back button does.
           </p>
           <button type="button" name="loadSampleData">Load sample data</button>
           <button type="button" name="resetData">Reset</button>

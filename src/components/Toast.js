@@ -14,8 +14,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 
-// Leaves the footer's button free, which is the retry after an error.
-const FOOTER_CLEARANCE = SIZES.control + SPACING.xxl;
+// Leaves the footer free, whose button is the retry after an error.
+const FOOTER_CLEARANCE = 2 * SIZES.control + SPACING.l;
 
 function showToast({ title, message, type, duration }) {
   showMessage({ message: title, description: message, type, duration });

@@ -97,7 +97,7 @@ export function addField(template, fieldKey, center) {
   const { w, h, isPerWorker } = FORM_FIELDS[fieldKey];
   const neighbor = isPerWorker && listWorkerPositions(template).at(-1);
   const fieldPosition = neighbor
-    ? { x: neighbor.x + neighbor.w + 1, y: neighbor.y, w, h: neighbor.h }
+    ? { x: neighbor.x + neighbor.w, y: neighbor.y, w, h: neighbor.h }
     : { x: center.x - w / 2, y: center.y - h / 2, w, h };
   // A move by zero clamps the position to the form.
   return moveField(

@@ -4,10 +4,9 @@ const MAX_PART_LENGTH = 60;
 
 function toAsciiPart(text) {
   const words = text.replace(/[/\\.:_]/g, ' ');
-  return slugify(words, { locale: 'de', strict: true }).slice(
-    0,
-    MAX_PART_LENGTH,
-  );
+  const slug = slugify(words, { locale: 'de', strict: true });
+  // slugify writes "Öz" as "OEz".
+  return slug.replace(/([AOU])E(?=[a-z])/g, '$1e').slice(0, MAX_PART_LENGTH);
 }
 
 /** Returns an ASCII name, because iOS Mail damages attachments with other names. */

@@ -44,7 +44,6 @@ export function RemarkButton({ remark, onChange }) {
             defaultValue={remark}
             placeholder="z. B. Stunden vorbehaltlich Prüfung"
             errorMessage={errorMessage}
-            autoFocus
             returnKeyType="done"
             onChangeText={onChange}
             onSubmitEditing={errorMessage ? undefined : closeSheet}
