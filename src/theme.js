@@ -94,8 +94,8 @@ export const TEXT_SIZES = {
   caption: { fontSize: 12, lineHeight: 16 },
 };
 
-/** Caps the system text size in bars that do not scroll, so the content keeps its space. */
-export const MAX_BAR_FONT_SCALE = 1.4;
+/** Caps the system text size in bars and title rows, so the content keeps its space. */
+export const CAPPED_FONT_SCALE = 1.4;
 
 export const SHADOWS = {
   card: '0 1px 2px rgba(10, 20, 36, 0.08)',

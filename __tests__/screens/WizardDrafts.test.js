@@ -124,6 +124,15 @@ describe('a stored draft', () => {
     ]);
   });
 
+  test('opens the step of an input that the user wants to correct', async () => {
+    await openWizardStep(dependencies, 'workers');
+    await fillInputs({ Ende: '7:60' });
+
+    await pressButtons('Zurück', 'Schließen', 'Korrigieren');
+
+    expect(getInput('Ende')).toHaveDisplayValue('7:60');
+  });
+
   test('keeps its other edits when a duplicate job number is discarded', async () => {
     await createTimesheet(database, { jobNumber: 'K-2' });
     await openWizardStep(dependencies, 'job');

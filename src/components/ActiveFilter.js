@@ -15,7 +15,7 @@ export function ActiveFilter({ label, onRemove }) {
         weight="semiBold"
         color="primary"
         numberOfLines={2}
-        isInBar
+        hasCappedScale
         style={styles.label}
       >
         {label}

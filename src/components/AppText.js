@@ -1,26 +1,26 @@
 import { StyleSheet, Text } from 'react-native';
 import {
   FONT_FAMILIES,
-  MAX_BAR_FONT_SCALE,
+  CAPPED_FONT_SCALE,
   TEXT_SIZES,
   useColors,
 } from '../theme';
 
-/** `size`, `weight` and `color` name theme tokens. `isInBar` caps the system text size. */
+/** `size`, `weight` and `color` name theme tokens. `hasCappedScale` caps the system text size. */
 export function AppText({
   size = 'body',
   weight = 'regular',
   color = 'text',
   isCentered,
   isTabular,
-  isInBar,
+  hasCappedScale,
   style,
   ...textProps
 }) {
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={hasCappedScale ? CAPPED_FONT_SCALE : undefined}
       style={[
         styles.text,
         TEXT_SIZES[size],

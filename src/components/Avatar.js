@@ -23,7 +23,7 @@ export function Avatar({
       ]}
     >
       {initials ? (
-        <AppText size="label" weight="semiBold" color={color} isInBar>
+        <AppText size="label" weight="semiBold" color={color} hasCappedScale>
           {initials}
         </AppText>
       ) : (

@@ -41,7 +41,7 @@ export function Button({
     >
       {showsSpinner && <ActivityIndicator aria-hidden color={colors[color]} />}
       {showsIcon && <Icon name={icon} size={20} color={color} />}
-      <AppText weight="semiBold" color={color} isCentered isInBar>
+      <AppText weight="semiBold" color={color} isCentered hasCappedScale>
         {label}
       </AppText>
     </Touchable>

@@ -65,7 +65,7 @@ export function DocumentScreen({
               color="textSecondary"
               numberOfLines={1}
               ellipsizeMode="middle"
-              isInBar
+              hasCappedScale
             >
               {joinDetails([
                 description,

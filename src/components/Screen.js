@@ -53,7 +53,7 @@ function Header({ title, variant, actions, children }) {
           color="onHeader"
           numberOfLines={1}
           adjustsFontSizeToFit={isHome}
-          isInBar
+          hasCappedScale
           style={[styles.title, isHome && styles.homeTitle]}
         >
           {title}

@@ -2,7 +2,7 @@ import { TextInput } from 'react-native';
 import {
   createThemedStyles,
   FONT_FAMILIES,
-  MAX_BAR_FONT_SCALE,
+  CAPPED_FONT_SCALE,
   RADII,
   SIZES,
   SPACING,
@@ -25,7 +25,7 @@ export function SearchField({ value, placeholder, onChangeText }) {
         value={value}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={CAPPED_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

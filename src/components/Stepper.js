@@ -27,7 +27,7 @@ export function Stepper({
         size="title"
         weight="semiBold"
         color="primary"
-        isInBar
+        hasCappedScale
       >
         {title}
       </AppText>

@@ -56,11 +56,11 @@ function Toast({ message: { message: title, description, type } }) {
           color="surface"
         />
         <Column isFlexible>
-          <AppText weight="semiBold" color="surface" isInBar>
+          <AppText weight="semiBold" color="surface" hasCappedScale>
             {title}
           </AppText>
           {Boolean(description) && (
-            <AppText size="label" color="surface" isInBar>
+            <AppText size="label" color="surface" hasCappedScale>
               {description}
             </AppText>
           )}

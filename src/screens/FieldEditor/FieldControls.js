@@ -70,12 +70,17 @@ function CoverageNote({ printData }) {
   const isComplete = missingLabels.length === 0;
   return (
     <Column style={styles.panel}>
-      <AppText weight="semiBold" isInBar>
+      <AppText weight="semiBold" hasCappedScale>
         {isComplete
           ? 'Die Grundangaben haben ein Feld'
           : 'Noch ohne Feld – steht in der Anlage'}
       </AppText>
-      <AppText size="label" color="textSecondary" numberOfLines={3} isInBar>
+      <AppText
+        size="label"
+        color="textSecondary"
+        numberOfLines={3}
+        hasCappedScale
+      >
         {isComplete
           ? 'Zu lange Texte stehen in einer Anlage, ebenso Qualifikation, Fahrzeit und Anmerkung ohne Feld.'
           : missingLabels.join(', ')}
@@ -111,7 +116,7 @@ export function FieldControls({ printData, fieldKey, onChange }) {
     <Column style={styles.panel}>
       <ChipRow
         leading={
-          <AppText weight="semiBold" isInBar>
+          <AppText weight="semiBold" hasCappedScale>
             {field.label}
           </AppText>
         }

@@ -77,6 +77,7 @@ export function SignatureForm({ details }) {
         <View style={[styles.padArea, isLandscape && styles.landscapePadArea]}>
           {timesheet.status === 'invalidated' && (
             <ScrollView
+              tabIndex={0}
               style={
                 isLandscape ? styles.landscapeChanges : styles.portraitChanges
               }

@@ -49,7 +49,7 @@ export function SignatureHeader({
               color="onHeader"
               numberOfLines={lineLimit}
               ellipsizeMode="middle"
-              isInBar
+              hasCappedScale
             >
               {joinDetails([
                 timesheet.jobNumber,
@@ -60,7 +60,7 @@ export function SignatureHeader({
               size="label"
               color="onHeaderSecondary"
               numberOfLines={2}
-              isInBar
+              hasCappedScale
             >
               {joinDetails(
                 timesheet.workerEntries.map(
@@ -82,7 +82,7 @@ export function SignatureHeader({
             weight="bold"
             color="onHeader"
             isTabular
-            isInBar
+            hasCappedScale
           >
             {formatHours(timesheet.totalMinutes)}
           </AppText>

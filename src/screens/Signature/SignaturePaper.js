@@ -45,13 +45,18 @@ export function SignaturePaper({ strokes, onStrokesChange }) {
         onError={() => setHasFailed(true)}
       />
       <View style={styles.baseline}>
-        <AppText size="label" isInBar style={styles.sentence}>
+        <AppText size="label" hasCappedScale style={styles.sentence}>
           {CONFIRMATION_SENTENCE}
         </AppText>
       </View>
       {!hasSufficientStroke(strokes) && (
         <View style={styles.prompt}>
-          <AppText size="label" weight="medium" isInBar style={styles.sentence}>
+          <AppText
+            size="label"
+            weight="medium"
+            hasCappedScale
+            style={styles.sentence}
+          >
             {strokes.length > 0
               ? 'Bitte vollständig unterschreiben'
               : 'Hier mit dem Finger unterschreiben'}

@@ -64,7 +64,7 @@ function FirstStartState({ onCreate }) {
         style={[styles.privacyNote, { marginBottom: insets.bottom }]}
       >
         <Icon name="lock-outline" size={16} />
-        <AppText size="label" color="textSecondary" isInBar>
+        <AppText size="label" color="textSecondary" hasCappedScale>
           Ohne Konto. Die App sendet keine Daten.
         </AppText>
       </Row>

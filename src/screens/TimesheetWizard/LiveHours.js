@@ -18,7 +18,13 @@ export function WorkerHours({ form, path }) {
     compute: calculateTypedMinutes,
   });
   return (
-    <AppText size="title" weight="semiBold" color="primary" isTabular>
+    <AppText
+      size="title"
+      weight="semiBold"
+      color="primary"
+      isTabular
+      hasCappedScale
+    >
       {minutes > 0 ? formatHours(minutes) : '–'}
     </AppText>
   );
@@ -32,10 +38,10 @@ export function TotalHours({ form }) {
   });
   return (
     <Row accessible isSpread>
-      <AppText color="textSecondary" isInBar>
+      <AppText color="textSecondary" hasCappedScale>
         Gesamt
       </AppText>
-      <AppText size="title" weight="semiBold" isTabular isInBar>
+      <AppText size="title" weight="semiBold" isTabular hasCappedScale>
         {formatHours(totalMinutes)}
       </AppText>
     </Row>

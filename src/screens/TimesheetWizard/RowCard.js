@@ -10,7 +10,12 @@ export function RowCard({ title, accessory, onRemove, children }) {
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <Row gap="xs" style={styles.titleRow}>
-        <AppText role="heading" weight="semiBold" style={styles.title}>
+        <AppText
+          role="heading"
+          weight="semiBold"
+          hasCappedScale
+          style={styles.title}
+        >
           {title}
         </AppText>
         {accessory}

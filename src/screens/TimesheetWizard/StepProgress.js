@@ -19,11 +19,11 @@ export function StepProgress({ step }) {
           size="title"
           weight="semiBold"
           color="primary"
-          isInBar
+          hasCappedScale
         >
           {STEP_LABELS[step]}
         </AppText>
-        <AppText size="label" color="textSecondary" isTabular isInBar>
+        <AppText size="label" color="textSecondary" isTabular hasCappedScale>
           {progressText}
         </AppText>
       </Row>

@@ -52,7 +52,8 @@ export function useWizardNavigation(form, persistence, initialStep) {
   const disableLeaveGuard = useLeaveGuard(async () => {
     const mayClose = await persistence.saveBeforeClosing(step);
     if (!mayClose) {
-      await validateSteps([step]);
+      // The input that the user wants to correct may lie on another step.
+      await validateSteps([step, ...WIZARD_STEPS]);
     }
     return mayClose;
   });
