@@ -11,9 +11,10 @@ const FONT_FILE_NAMES = { 400: 'Inter-Regular.ttf', 600: 'Inter-SemiBold.ttf' };
 const SUBSET_RANGES = {
   german:
     '20-7e a0 a7 b0 b2-b3 b7 c4 d6-d8 dc df e4 e9 f6 fc 2013 2018-201a 201c-201e 2026 20ac',
-  latin:
-    'a1-a6 a8-af b1 b4-b6 b8-c3 c5-d5 d9-db dd-de e0-e3 e5-e8 ea-f5 f7-fb fd-17f 218-21b',
-  latinExtended: '180-217 21c-24f 1e00-1eff',
+  latin1:
+    'a1-a6 a8-af b1 b4-b6 b8-c3 c5-d5 d9-db dd-de e0-e3 e5-e8 ea-f5 f7-fb fd-ff',
+  latinExtendedA: '100-17f 218-21b',
+  latinExtendedB: '180-217 21c-24f 1e00-1eff',
   greek: '370-3ff',
   cyrillic: '400-4ff',
   symbols:
