@@ -3,6 +3,9 @@ const {
   MISSING_CHROMIUM_MESSAGE,
 } = require('./dev/server/chromium');
 
+// Tests and browser must agree on today's date.
+process.env.TZ = 'Europe/Berlin';
+
 const PORT = process.env.TEST_PORT ?? '8391';
 const launchOptions = getLaunchOptions();
 if (!launchOptions.executablePath) {
@@ -23,7 +26,7 @@ module.exports = {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'de-DE',
-    timezoneId: 'Europe/Berlin',
+    timezoneId: process.env.TZ,
   },
   webServer: {
     command: 'node dev/server/index.js --production',

@@ -125,7 +125,8 @@ export function useDialog() {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  scrim: { ...ABSOLUTE_FILL, backgroundColor: colors.scrim },
+  // Toasts have a zIndex of 99 and must not cover a button.
+  scrim: { ...ABSOLUTE_FILL, zIndex: 100, backgroundColor: colors.scrim },
   scrollContent: {
     flexGrow: 1,
     alignItems: 'center',
