@@ -52,13 +52,11 @@ export function findTouchTarget(point, { template, selectedKey, formFrame }) {
   const selectedTargets = targets.filter(
     ({ fieldKey }) => fieldKey === selectedKey,
   );
-  const handles = selectedTargets
-    .slice(0, 1)
-    .map(target => ({
-      ...target,
-      isHandle: true,
-      box: getHandleBox(target.box),
-    }));
+  const handles = selectedTargets.slice(0, 1).map(target => ({
+    ...target,
+    isHandle: true,
+    box: getHandleBox(target.box),
+  }));
   // The sort is stable, so at equal distance the handle wins, then the selected field.
   const [nearestTarget] = [...handles, ...selectedTargets, ...targets]
     .map(target => ({ ...target, distance: getDistance(point, target.box) }))
