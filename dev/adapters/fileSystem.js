@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromByteArray } from 'base64-js';
 import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
 import { AppError } from '../../src/domain/AppError';
 import { isSwitchOn } from '../public/previewState';
@@ -59,13 +59,7 @@ export const fileSystem = {
     isSwitchOn('fillDisk') ? 0 : (await navigator.storage.estimate()).quota,
   pathExists: async path => (await get(path, store)) !== undefined,
   getFileSize: async path => (await readBytes(path)).length,
-  writeFile: (path, content, encoding) =>
-    writeBytes(
-      path,
-      encoding === 'base64'
-        ? toByteArray(content)
-        : new TextEncoder().encode(content),
-    ),
+  writeFile: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
 
   async readFile(path, encoding) {
     const bytes = await readBytes(path);

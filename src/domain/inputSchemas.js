@@ -37,6 +37,11 @@ export function requireValue(schema, label) {
   return schema.refine(Boolean, `${label} fehlt`);
 }
 
+/** Returns the first message of `schema` for `text`, or undefined for valid text. */
+export function findErrorMessage(schema, text) {
+  return schema.safeParse(text).error?.issues[0].message;
+}
+
 /** Returns the text that an input shows for each field of `schemas`. */
 export function toInputTexts(record, schemas) {
   const toInputText = value =>

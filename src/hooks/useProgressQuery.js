@@ -8,7 +8,7 @@ export function useProgressQuery(taskKey, task) {
     queryKey: ['progress', taskKey],
     queryFn: () => {
       setProgress(0);
-      // Whole percents, so that thousands of reports cause at most 100 renders.
+      // Whole percents, so that thousands of progress events cause at most 100 renders.
       return task(fraction => setProgress(Math.round(fraction * 100) / 100));
     },
     staleTime: 'static',

@@ -31,7 +31,7 @@ export async function removeTemporaryFiles(fileSystem) {
   await fileSystem.removePath(`${fileSystem.cacheDirectory}/share`);
 }
 
-/** Removes `paths` after a failure, without replacing that failure's error. */
+/** Removes `paths` and never rejects, so that a cleanup cannot replace an earlier error. */
 export async function discardPaths(fileSystem, paths) {
   await Promise.allSettled(paths.map(path => fileSystem.removePath(path)));
 }

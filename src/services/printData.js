@@ -32,7 +32,7 @@ export async function loadPrintImages(fileSystem, printDataList) {
   };
 }
 
-/** A missing logo is left out, and a missing form gives way to the standard layout. */
+/** A missing logo is left out, and a missing form falls back to the standard layout. */
 export function omitMissingImages(printData, imageDataUris) {
   const { template, settings } = printData;
   const keepIfLoaded = imageUri =>

@@ -40,7 +40,7 @@ export async function getSuggestions(database, { timesheetId, clientId }) {
   };
 }
 
-/** Returns null without a client, so that a signer never sees a stranger's name. */
+/** Returns null when `clientId` is null, because those timesheets have unrelated signers. */
 export async function suggestSignerName(database, clientId) {
   if (clientId === null) {
     return null;

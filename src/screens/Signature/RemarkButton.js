@@ -3,21 +3,16 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
-import { signerInputSchema } from '../../domain/inputSchemas';
+import { findErrorMessage, signerInputSchema } from '../../domain/inputSchemas';
 import { useDependencies } from '../../hooks/useDependencies';
 import { REMARK_LABEL } from '../../labels';
 import { createThemedStyles, RADII, SIZES } from '../../theme';
-
-function getRemarkErrorMessage(remark) {
-  return signerInputSchema.shape.remark.safeParse(remark).error?.issues[0]
-    .message;
-}
 
 export function RemarkButton({ remark, onChange }) {
   const styles = useStyles();
   const { SheetTextInput } = useDependencies();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const errorMessage = getRemarkErrorMessage(remark);
+  const errorMessage = findErrorMessage(signerInputSchema.shape.remark, remark);
   const closeSheet = () => setIsSheetOpen(false);
   const icon = remark === '' ? 'comment-plus-outline' : 'comment-check';
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Column } from '../../components/Layout';
 import { NAME_INPUT_PROPS, TextField } from '../../components/TextField';
-import { signerInputSchema } from '../../domain/inputSchemas';
+import { findErrorMessage, signerInputSchema } from '../../domain/inputSchemas';
 import { narrowSuggestions } from '../../domain/suggestions';
 import { useDependencies } from '../../hooks/useDependencies';
 import { SIGNER_NAME_LABEL } from '../../labels';
@@ -17,7 +17,10 @@ export function SignerNameField({ clientId, value, onChangeText }) {
     queryKey: ['lastSignerName', clientId],
     queryFn: () => suggestSignerName(database, clientId),
   });
-  const { error } = signerInputSchema.shape.signerName.safeParse(value);
+  const errorMessage = findErrorMessage(
+    signerInputSchema.shape.signerName,
+    value,
+  );
   const [suggestedName] = narrowSuggestions(
     lastSignerName ? [lastSignerName] : [],
     value,
@@ -28,9 +31,7 @@ export function SignerNameField({ clientId, value, onChangeText }) {
       <TextField
         label={SIGNER_NAME_LABEL}
         value={value}
-        errorMessage={
-          value.trim() === '' ? undefined : error?.issues[0].message
-        }
+        errorMessage={value.trim() === '' ? undefined : errorMessage}
         {...NAME_INPUT_PROPS}
         returnKeyType="done"
         disableFullscreenUI
